@@ -1,0 +1,57 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+from dataclasses import dataclass
+from typing import Annotated
+
+import httpx
+from fastapi import Depends, Request
+
+from eurogauge.config import Settings
+from eurogauge.database import SessionFactory, create_database_engine, create_session_factory
+from eurogauge.ecb.client import EcbClient
+from eurogauge.ecb.pacer import BackgroundPacer
+from eurogauge.shared_tasks import SharedTasks
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """The resources that the requests and jobs of one server instance share."""
+
+    settings: Settings
+    source_name: str
+    create_session: SessionFactory
+    ecb: EcbClient
+    pacer: BackgroundPacer
+    tasks: SharedTasks
+
+
+@asynccontextmanager
+async def open_context(
+    settings: Settings, source_name: str, ecb_transport: httpx.AsyncBaseTransport | None
+) -> AsyncIterator[AppContext]:
+    async with AsyncExitStack() as stack:
+        engine = create_database_engine(settings.database_url)
+        stack.push_async_callback(engine.dispose)
+        # EcbClient applies its own timeout.
+        http_client = httpx.AsyncClient(
+            base_url=str(settings.ecb_api_url), transport=ecb_transport, timeout=None
+        )
+        await stack.enter_async_context(http_client)
+        tasks = SharedTasks()
+        stack.push_async_callback(tasks.cancel_tasks)
+        yield AppContext(
+            settings=settings,
+            source_name=source_name,
+            create_session=create_session_factory(engine),
+            ecb=EcbClient(http_client, settings),
+            pacer=BackgroundPacer(settings.ecb_background_interval_seconds),
+            tasks=tasks,
+        )
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+ContextDependency = Annotated[AppContext, Depends(get_context)]

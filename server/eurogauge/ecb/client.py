@@ -1,0 +1,131 @@
+"""HTTP client of the ECB's SDMX 2.1 REST service."""
+
+import asyncio
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from email.utils import format_datetime, parsedate_to_datetime
+
+import httpx
+from tenacity import AsyncRetrying, retry_if_exception, stop_after_attempt, wait_exponential
+
+from eurogauge.config import Settings
+from eurogauge.errors import NoDataError, RejectedRequestError, ResponseTooLargeError, UnavailableError
+from eurogauge.keys import KeyPattern
+
+DATA_MEDIA_TYPE = "application/vnd.sdmx.data+json;version=1.0.0-wd"
+STRUCTURE_MEDIA_TYPE = "application/vnd.sdmx.structure+xml;version=2.1"
+MAX_CONCURRENT_REQUESTS = 4
+MAX_ATTEMPTS = 3
+# The daily histories of all reference currencies together are about 10 MB.
+MAX_HISTORY_BYTES = 32_000_000
+
+
+@dataclass(frozen=True)
+class EcbResponse:
+    body: bytes
+    last_modified: datetime | None
+    is_modified: bool = True
+
+
+def build_data_path(flow_ref: str, pattern: KeyPattern | None) -> str:
+    # An all-wildcard key is omitted: with three dimensions it is "..", which URL normalisation removes.
+    if pattern is None or not any(pattern.segments):
+        return f"/data/{flow_ref}"
+    return f"/data/{flow_ref}/{pattern.dimension_key}"
+
+
+def is_transient_error(error: BaseException) -> bool:
+    if isinstance(error, httpx.HTTPStatusError):
+        return error.response.is_server_error
+    return isinstance(error, httpx.TransportError)
+
+
+def check_response(response: httpx.Response) -> None:
+    path = response.url.path
+    if response.status_code == httpx.codes.NOT_FOUND:
+        raise NoDataError(f"the ECB has no data for {path}")
+    if response.status_code == httpx.codes.BAD_REQUEST:
+        raise RejectedRequestError(f"the ECB rejected {path}; check the number of key segments")
+    response.raise_for_status()
+    if response.headers.get("Content-Type", "").startswith("text/html"):
+        raise UnavailableError(f"the ECB answered {path} with an HTML page")
+
+
+async def read_body(response: httpx.Response, max_bytes: int) -> bytes:
+    body = bytearray()
+    async for chunk in response.aiter_bytes():
+        body += chunk
+        if len(body) > max_bytes:
+            raise ResponseTooLargeError(f"the response to {response.url.path} exceeds {max_bytes} bytes")
+    if not body:
+        raise NoDataError(f"the ECB answered {response.url.path} with an empty body")
+    return bytes(body)
+
+
+def parse_last_modified(response: httpx.Response) -> datetime | None:
+    try:
+        return parsedate_to_datetime(response.headers["Last-Modified"]).astimezone(UTC)
+    except (KeyError, ValueError):
+        return None
+
+
+class EcbClient:
+    """Each request raises NoDataError, RejectedRequestError, ResponseTooLargeError or UnavailableError."""
+
+    def __init__(self, http_client: httpx.AsyncClient, settings: Settings) -> None:
+        self._http_client = http_client
+        self._settings = settings
+        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+        self._pending_count = 0
+
+    async def fetch_history(self, pattern: KeyPattern, modified_since: datetime | None) -> EcbResponse:
+        headers = {"Accept": DATA_MEDIA_TYPE}
+        if modified_since:
+            headers["If-Modified-Since"] = format_datetime(modified_since.astimezone(UTC), usegmt=True)
+        path = build_data_path(pattern.dataset_id, pattern)
+        return await self._fetch_response(path, {"format": "jsondata"}, headers, MAX_HISTORY_BYTES)
+
+    async def fetch_listing(self, flow_ref: str, pattern: KeyPattern | None, max_bytes: int) -> bytes:
+        """Fetch keys and series attributes. `flow_ref` is `EXR` or, with an agency, `ECB.DISS,EXR_PUB`."""
+        path = build_data_path(flow_ref, pattern)
+        parameters = {"format": "jsondata", "detail": "nodata"}
+        response = await self._fetch_response(path, parameters, {"Accept": DATA_MEDIA_TYPE}, max_bytes)
+        return response.body
+
+    async def fetch_structure(self, path: str, parameters: dict[str, str], max_bytes: int) -> bytes:
+        response = await self._fetch_response(path, parameters, {"Accept": STRUCTURE_MEDIA_TYPE}, max_bytes)
+        return response.body
+
+    async def _fetch_response(
+        self, path: str, parameters: dict[str, str], headers: dict[str, str], max_bytes: int
+    ) -> EcbResponse:
+        if self._pending_count >= self._settings.ecb_max_pending_requests:
+            raise UnavailableError(f"{self._pending_count} requests to the ECB are already pending")
+        request = self._http_client.build_request("GET", path, params=parameters, headers=headers)
+        retrying = AsyncRetrying(
+            retry=retry_if_exception(is_transient_error),
+            stop=stop_after_attempt(MAX_ATTEMPTS),
+            wait=wait_exponential(multiplier=self._settings.ecb_retry_delay_seconds),
+            reraise=True,
+        )
+        self._pending_count += 1
+        try:
+            return await retrying(self._send_request, request, max_bytes)
+        except httpx.HTTPStatusError as error:
+            raise UnavailableError(f"the ECB answered {path} with {error.response.status_code}") from error
+        except (httpx.RequestError, TimeoutError) as error:
+            raise UnavailableError(f"the request for {path} failed with {type(error).__name__}") from error
+        finally:
+            self._pending_count -= 1
+
+    async def _send_request(self, request: httpx.Request, max_bytes: int) -> EcbResponse:
+        # The timeout covers the whole exchange. Those of httpx restart with every chunk.
+        async with self._semaphore, asyncio.timeout(self._settings.ecb_timeout_seconds):
+            response = await self._http_client.send(request, stream=True)
+            try:
+                if response.status_code == httpx.codes.NOT_MODIFIED:
+                    return EcbResponse(b"", last_modified=None, is_modified=False)
+                check_response(response)
+                return EcbResponse(await read_body(response, max_bytes), parse_last_modified(response))
+            finally:
+                await response.aclose()

@@ -1,0 +1,20 @@
+"""Background jobs. Each one runs at start, then at its interval."""
+
+from collections.abc import Awaitable, Callable
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from eurogauge.context import AppContext
+
+JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {}
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    # With the default grace time of 1 s, a job is skipped if the event loop is busy when it is due.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            job, "interval", args=[context], seconds=interval.total_seconds(), next_run_time=datetime.now(UTC)
+        )
+    return scheduler

@@ -1,0 +1,32 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from eurogauge.context import ContextDependency
+from eurogauge.series.schemas import LatestResponse, SeriesResponse
+
+router = APIRouter(tags=["series"])
+
+KeyQuery = Annotated[str, Query(description="A series key or a + pattern", examples=["EXR.D.USD.EUR.SP00.A"])]
+KeysQuery = Annotated[
+    str,
+    Query(
+        description="Comma-separated series keys or + patterns",
+        examples=["EXR.D.USD.EUR.SP00.A,HICP.M.U2.N.000000.4D0.ANR"],
+    ),
+]
+PeriodQuery = Annotated[str | None, Query(description="An inclusive period or date", examples=["2024-Q2"])]
+
+
+@router.get("/series")
+async def get_series(
+    context: ContextDependency, key: KeyQuery, start: PeriodQuery = None, end: PeriodQuery = None
+) -> SeriesResponse:
+    """Return each matching series with the observations whose periods overlap the range."""
+    raise NotImplementedError
+
+
+@router.get("/latest")
+async def get_latest(context: ContextDependency, keys: KeysQuery) -> LatestResponse:
+    """Return the latest figures of each matching series. The status is 200 if at least one key has data."""
+    raise NotImplementedError

@@ -1,0 +1,19 @@
+from collections.abc import Callable
+from typing import TypeVar, TypeVarTuple
+
+from anyio import to_process
+
+# A message of this size parses in about 30 ms, less than the cost of starting a worker process.
+MAX_INLINE_BYTES = 2_000_000
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
+
+
+async def run_parser(
+    parse: Callable[[bytes, *Arguments], Result], body: bytes, *arguments: *Arguments
+) -> Result:
+    """Call `parse(body, *arguments)`, in a worker process if `body` is large: the parsers hold the GIL."""
+    if len(body) <= MAX_INLINE_BYTES:
+        return parse(body, *arguments)
+    return await to_process.run_sync(parse, body, *arguments, cancellable=True)
