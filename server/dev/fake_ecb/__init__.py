@@ -1,0 +1,1 @@
+"""A small SDMX service in the ECB's message formats, with generated sample data."""
