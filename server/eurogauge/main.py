@@ -9,16 +9,18 @@ from pydantic.alias_generators import to_camel
 
 from eurogauge.config import Settings
 from eurogauge.context import open_context
+from eurogauge.datasets.router import router as datasets_router
 from eurogauge.error_handlers import ERROR_RESPONSES, register_error_handlers
 from eurogauge.health import router as health_router
 from eurogauge.jobs import create_scheduler
 from eurogauge.rate_limit import ClientRateLimiter
+from eurogauge.search.router import router as search_router
 from eurogauge.series.router import router as series_router
 
 ECB_SOURCE_NAME = "European Central Bank"
 # Higher levels take several times as long on a daily history, and save little.
 GZIP_LEVEL = 5
-DATA_ROUTERS = [series_router]
+DATA_ROUTERS = [series_router, datasets_router, search_router]
 
 
 def create_app(
