@@ -38,8 +38,10 @@ class KeyPattern:
 
     def matches_key(self, series_key: str) -> bool:
         """A pattern with no segments matches every series of its dataset."""
-        dataset_id, *key_codes = series_key.split(".")
-        if dataset_id != self.dataset_id or len(self.segments) not in (0, len(key_codes)):
+        if not series_key.startswith(f"{self.dataset_id}."):
+            return False
+        key_codes = series_key.split(".")[1:]
+        if len(self.segments) not in (0, len(key_codes)):
             return False
         return all(not codes or code in codes for codes, code in zip(self.segments, key_codes, strict=False))
 
