@@ -27,6 +27,10 @@ class Settings(BaseSettings):
     fetch_wait_seconds: PositiveFloat = 12
     revalidation_wait_seconds: PositiveFloat = 2
 
+    # About 25,000 series. A search that needs a larger listing asks for narrower filters.
+    listing_max_bytes: PositiveInt = 10_000_000
+    listing_wait_seconds: NonNegativeFloat = 1
+
     @field_validator("cors_origins", mode="before")
     @classmethod
     def split_origins(cls, value: str | list[str]) -> list[str]:

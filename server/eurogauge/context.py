@@ -10,6 +10,7 @@ from eurogauge.config import Settings
 from eurogauge.database import SessionFactory, create_database_engine, create_session_factory
 from eurogauge.ecb.client import EcbClient
 from eurogauge.ecb.pacer import BackgroundPacer
+from eurogauge.search.polled_loads import PolledLoads
 from eurogauge.shared_tasks import SharedTasks
 
 
@@ -23,6 +24,7 @@ class AppContext:
     ecb: EcbClient
     pacer: BackgroundPacer
     tasks: SharedTasks
+    polled_loads: PolledLoads
 
 
 @asynccontextmanager
@@ -46,6 +48,7 @@ async def open_context(
             ecb=EcbClient(http_client, settings),
             pacer=BackgroundPacer(settings.ecb_background_interval_seconds),
             tasks=tasks,
+            polled_loads=PolledLoads(tasks),
         )
 
 

@@ -1,3 +1,4 @@
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -22,6 +23,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         # Replaces the connections that a database restart closed.
         pool_pre_ping=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        json_serializer=to_json,
+        json_deserializer=from_json,
     )
 
 

@@ -6,8 +6,14 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from eurogauge.context import AppContext
+from eurogauge.search.indexing_job import refresh_index
+from eurogauge.series.jobs import expire_histories, prefetch_baskets
 
-JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {}
+JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
+    prefetch_baskets: timedelta(hours=1),
+    expire_histories: timedelta(days=1),
+    refresh_index: timedelta(minutes=15),
+}
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:

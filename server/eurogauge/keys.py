@@ -36,6 +36,13 @@ class KeyPattern:
     def combination_count(self) -> int:
         return math.prod(len(codes) for codes in self.segments if codes)
 
+    def check_segment_count(self, dimension_count: int, parameter: str = "key") -> None:
+        if len(self.segments) not in (0, dimension_count):
+            raise InvalidInputError(
+                f"{parameter} {str(self)!r} has {len(self.segments)} segments; "
+                f"dataset {self.dataset_id} has {dimension_count} dimensions"
+            )
+
     def matches_key(self, series_key: str) -> bool:
         """A pattern with no segments matches every series of its dataset."""
         if not series_key.startswith(f"{self.dataset_id}."):

@@ -11,9 +11,12 @@ Result = TypeVar("Result")
 
 
 async def run_parser(
-    parse: Callable[[bytes, *Arguments], Result], body: bytes, *arguments: *Arguments
+    parse: Callable[[bytes, *Arguments], Result],
+    body: bytes,
+    *arguments: *Arguments,
+    max_inline_bytes: int = MAX_INLINE_BYTES,
 ) -> Result:
     """Call `parse(body, *arguments)`, in a worker process if `body` is large: the parsers hold the GIL."""
-    if len(body) <= MAX_INLINE_BYTES:
+    if len(body) <= max_inline_bytes:
         return parse(body, *arguments)
     return await to_process.run_sync(parse, body, *arguments, cancellable=True)

@@ -5,6 +5,7 @@ import httpx
 import psycopg
 import pytest
 from asgi_lifespan import LifespanManager
+from fastapi import FastAPI
 from hypothesis import settings as hypothesis_settings
 from psycopg import sql
 from sqlmodel import SQLModel
@@ -27,6 +28,7 @@ TEST_SETTINGS = {
 
 @dataclass
 class Server:
+    app: FastAPI
     client: httpx.AsyncClient
     context: AppContext
 
@@ -59,6 +61,6 @@ async def start_server(database_url, monkeypatch):
             app = create_app(settings, ecb_transport=ecb_transport)
             await stack.enter_async_context(LifespanManager(app, startup_timeout=None, shutdown_timeout=None))
             client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://127.0.0.1")
-            return Server(await stack.enter_async_context(client), app.state.context)
+            return Server(app, await stack.enter_async_context(client), app.state.context)
 
         yield start_app

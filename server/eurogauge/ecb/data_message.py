@@ -1,6 +1,6 @@
 """The members of an SDMX-JSON 1.0.0-wd data message that the parser reads."""
 
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, Field, NonNegativeInt
 from typing_extensions import TypedDict
 
 
@@ -44,9 +44,9 @@ class Structure(BaseModel):
 
 
 class SeriesEntry(BaseModel):
-    attributes: list[int | None] = Field(default_factory=list)
+    attributes: list[NonNegativeInt | None] = Field(default_factory=list)
     # Time period index -> [value, attribute value index, ...]
-    observations: dict[int, list[float | None]] = Field(default_factory=dict)
+    observations: dict[NonNegativeInt, list[float | None]] = Field(default_factory=dict)
 
 
 class DataSet(BaseModel):

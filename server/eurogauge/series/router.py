@@ -3,7 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from eurogauge.context import ContextDependency
+from eurogauge.series.parameters import parse_date_range, parse_series_key, parse_series_keys
 from eurogauge.series.schemas import LatestResponse, SeriesResponse
+from eurogauge.series.service import load_latest, load_series
 
 router = APIRouter(tags=["series"])
 
@@ -23,10 +25,10 @@ async def get_series(
     context: ContextDependency, key: KeyQuery, start: PeriodQuery = None, end: PeriodQuery = None
 ) -> SeriesResponse:
     """Return each matching series with the observations whose periods overlap the range."""
-    raise NotImplementedError
+    return await load_series(context, parse_series_key(key), parse_date_range(start, end))
 
 
 @router.get("/latest")
 async def get_latest(context: ContextDependency, keys: KeysQuery) -> LatestResponse:
     """Return the latest figures of each matching series. The status is 200 if at least one key has data."""
-    raise NotImplementedError
+    return await load_latest(context, parse_series_keys(keys))

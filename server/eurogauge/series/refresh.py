@@ -1,0 +1,100 @@
+"""The one path that fetches whole histories from the ECB and stores them."""
+
+import asyncio
+from datetime import UTC, datetime, timedelta
+from functools import partial
+
+from eurogauge.context import AppContext
+from eurogauge.ecb.data_parser import ParsedSeries, parse_data_message
+from eurogauge.errors import NoDataError
+from eurogauge.keys import KeyPattern
+from eurogauge.metadata.series_ref import build_series_ref
+from eurogauge.series import repository
+from eurogauge.series.history import select_recent_observations
+from eurogauge.series.models import StoredPattern, StoredSeries
+from eurogauge.series.revisions import mark_revisions
+from eurogauge.workers import run_parser
+
+
+def is_fresh(context: AppContext, stored: StoredPattern | None) -> bool:
+    ttl = timedelta(seconds=context.settings.series_ttl_seconds)
+    return stored is not None and datetime.now(UTC) - stored.fetched_at < ttl
+
+
+async def load_stored_pattern(context: AppContext, pattern: KeyPattern) -> StoredPattern | None:
+    async with context.create_session() as session:
+        return await session.get(StoredPattern, str(pattern))
+
+
+def build_series_row(series: ParsedSeries, stored: StoredSeries | None, fetch: StoredPattern) -> StoredSeries:
+    series_ref = build_series_ref(series)
+    history = mark_revisions(series.observations, stored.observations) if stored else series.observations
+    # The Last-Modified of a pattern advances when any of its series changes.
+    earlier_update = stored.updated_at if stored and stored.observations == history else None
+    return StoredSeries(
+        key=series.key,
+        series_ref=series_ref.model_dump(),
+        dataset_name=series.dataset_name,
+        observations=history,
+        recent_observations=select_recent_observations(history, series_ref, fetch.fetched_at.date()),
+        updated_at=min(filter(None, [earlier_update, fetch.last_modified]), default=None),
+        fetched_at=fetch.fetched_at,
+    )
+
+
+async def store_histories(context: AppContext, fetch: StoredPattern, parsed: list[ParsedSeries]) -> None:
+    async with context.create_session.begin() as session:
+        await repository.lock_dataset(session, parsed[0].dataset_id)
+        stored = await repository.select_series(session, fetch.series_keys, include_history=True)
+        # A slow response must not overwrite the response to a later request.
+        newer_keys = {key for key, row in stored.items() if row.fetched_at > fetch.fetched_at}
+        rows = [
+            build_series_row(item, stored.get(item.key), fetch)
+            for item in parsed
+            if item.key not in newer_keys
+        ]
+        await repository.upsert_series(session, rows)
+        await repository.upsert_pattern(session, fetch)
+
+
+async def record_fetch(context: AppContext, fetch: StoredPattern, dataset_id: str) -> None:
+    async with context.create_session.begin() as session:
+        await repository.lock_dataset(session, dataset_id)
+        await repository.update_fetch_time(session, fetch.series_keys, fetch.fetched_at)
+        await repository.upsert_pattern(session, fetch)
+
+
+async def parse_histories(body: bytes, pattern: KeyPattern) -> list[ParsedSeries]:
+    parsed = await run_parser(parse_data_message, body, pattern.dataset_id)
+    histories = [series for series in parsed if series.observations and pattern.matches_key(series.key)]
+    if not histories:
+        raise NoDataError("the ECB sent a message with no observations")
+    return histories
+
+
+async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
+    """No database connection is held during the upstream request."""
+    stored = await load_stored_pattern(context, pattern)
+    # Another task or instance may have stored the pattern since the caller looked.
+    if is_fresh(context, stored):
+        return
+    now = datetime.now(UTC)
+    build_fetch = partial(StoredPattern, pattern=str(pattern), fetched_at=now, requested_at=now)
+    try:
+        response = await context.ecb.fetch_history(pattern, stored.last_modified if stored else None)
+        if stored and not response.is_modified:
+            fetch = build_fetch(series_keys=stored.series_keys, last_modified=stored.last_modified)
+            await record_fetch(context, fetch, pattern.dataset_id)
+            return
+        parsed = await parse_histories(response.body, pattern)
+    except NoDataError:
+        # Otherwise one absent key would make every request for its basket wait for the ECB.
+        await record_fetch(context, build_fetch(series_keys=[], last_modified=None), pattern.dataset_id)
+        raise
+    fetch = build_fetch(series_keys=[series.key for series in parsed], last_modified=response.last_modified)
+    await store_histories(context, fetch, parsed)
+
+
+def start_refresh(context: AppContext, pattern: KeyPattern) -> asyncio.Task[None]:
+    """Concurrent callers share one task per pattern."""
+    return context.tasks.start_task(f"refresh {pattern}", partial(refresh_pattern, context, pattern))

@@ -1,0 +1,100 @@
+"""Builds the responses of /series and /latest from stored series."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+from eurogauge.context import AppContext
+from eurogauge.datasets.names import get_dataset_name
+from eurogauge.errors import NoDataError, UnavailableError
+from eurogauge.featured import is_featured
+from eurogauge.keys import KeyPattern
+from eurogauge.periods import DateRange
+from eurogauge.series import repository
+from eurogauge.series.history import slice_history, summarize_history
+from eurogauge.series.models import StoredSeries
+from eurogauge.series.resolution import Resolution, resolve_patterns
+from eurogauge.series.schemas import (
+    FetchedSeriesRef,
+    LatestFailure,
+    LatestResponse,
+    LatestSeries,
+    Series,
+    SeriesResponse,
+)
+
+
+@dataclass(frozen=True)
+class LoadedSeries:
+    ref: FetchedSeriesRef
+    row: StoredSeries
+
+
+async def load_resolved_series(
+    context: AppContext, resolutions: list[Resolution], *, include_history: bool
+) -> list[LoadedSeries]:
+    """Return each series once, in the order of the request."""
+    keys = list(dict.fromkeys(key for resolution in resolutions for key in resolution.series_keys))
+    fresh_keys = {
+        key for resolution in resolutions if not resolution.is_stale for key in resolution.series_keys
+    }
+    published_keys = set(filter(is_featured, keys))
+    async with context.create_session() as session:
+        rows = await repository.select_series(session, keys, include_history=include_history)
+
+    def build_ref(row: StoredSeries) -> FetchedSeriesRef:
+        fields = row.series_ref | {"published": row.key in published_keys}
+        return FetchedSeriesRef(**fields, fetched_at=row.fetched_at, is_stale=row.key not in fresh_keys)
+
+    return [LoadedSeries(build_ref(rows[key]), rows[key]) for key in keys if key in rows]
+
+
+async def load_series(context: AppContext, pattern: KeyPattern, date_range: DateRange) -> SeriesResponse:
+    [resolution] = await resolve_patterns(context, [pattern])
+    if not resolution.series_keys:
+        raise resolution.build_error()
+    series = [
+        Series(
+            **dict(loaded.ref),
+            dataset_name=get_dataset_name(pattern.dataset_id, loaded.row.dataset_name),
+            updated_at=loaded.row.updated_at,
+            observations=observations,
+        )
+        for loaded in await load_resolved_series(context, [resolution], include_history=True)
+        if (observations := slice_history(loaded.row.observations, date_range))
+    ]
+    if not series:
+        raise NoDataError(f"key {resolution.pattern!r} has no observations between start and end")
+    return SeriesResponse(
+        series=series,
+        is_stale=resolution.is_stale,
+        source_name=context.source_name,
+        fetched_at=min(item.fetched_at for item in series),
+    )
+
+
+async def load_latest(context: AppContext, patterns: list[KeyPattern]) -> LatestResponse:
+    resolutions = await resolve_patterns(context, patterns)
+    today = datetime.now(UTC).date()
+    series = [
+        LatestSeries(**dict(loaded.ref), **vars(summary))
+        for loaded in await load_resolved_series(context, resolutions, include_history=False)
+        if (summary := summarize_history(loaded.row.recent_observations, loaded.ref, today))
+    ]
+    found_keys = {item.key for item in series}
+    errors = {
+        item.pattern: item.build_error() for item in resolutions if found_keys.isdisjoint(item.series_keys)
+    }
+    unavailable = {key: error for key, error in errors.items() if isinstance(error, UnavailableError)}
+    if not series:
+        # A 503 takes precedence, because it tells the client that a retry can succeed.
+        raise next(iter((unavailable or errors).values()))
+    return LatestResponse(
+        series=series,
+        failures=[
+            LatestFailure(key=key, reason="unavailable" if key in unavailable else "no_data")
+            for key in errors
+        ],
+        is_stale=any(item.is_stale for item in series),
+        source_name=context.source_name,
+        fetched_at=min(item.fetched_at for item in series),
+    )

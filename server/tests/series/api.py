@@ -1,0 +1,26 @@
+USD = "EXR.D.USD.EUR.SP00.A"
+GBP = "EXR.D.GBP.EUR.SP00.A"
+GBP_AND_USD = "EXR.D.GBP+USD.EUR.SP00.A"
+ABSENT_KEY = "EXR.D.XXX.EUR.SP00.A"
+INFLATION = "HICP.M.U2.N.000000.4D0.ANR"
+
+
+async def get_series(server, key, **parameters):
+    return await server.client.get("/series", params={"key": key, **parameters})
+
+
+async def get_latest(server, *keys):
+    return await server.client.get("/latest", params={"keys": ",".join(keys)})
+
+
+def read_keys(response):
+    return [series["key"] for series in response.json()["series"]]
+
+
+def read_only_series(response):
+    [series] = response.json()["series"]
+    return series
+
+
+def read_values(response):
+    return [observation["value"] for observation in read_only_series(response)["observations"]]
