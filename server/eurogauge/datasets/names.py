@@ -1,4 +1,6 @@
-"""Display names of datasets. The ECB's own are often a bare id, a duplicate, or too long for a row."""
+"""Display names. The ECB's own are often a bare id, jargon, a duplicate, or too long for a phone."""
+
+import re
 
 SUCCESSOR_DATASET_IDS = {"ICP": "HICP"}
 
@@ -132,6 +134,40 @@ DATASET_NAMES = {
     "YC": "Yield curves",
 }
 
+DIMENSION_NAMES = {
+    "ADJUSTMENT": "Adjustment",
+    "AME_REF_AREA": "Country or area",
+    "BKN_DENOM": "Denomination",
+    "BS_COUNT_SECTOR": "Counterpart sector",
+    "BS_REP_SECTOR": "Reporting sector",
+    "BS_SUFFIX": "Measure",
+    "CUST_BREAKDOWN": "Breakdown",
+    "DATA_TYPE_FM": "Data type",
+    "DATA_TYPE_MIR": "Data type",
+    "EXR_SUFFIX": "Measure",
+    "ICP_ITEM": "Product",
+    "ICP_SUFFIX": "Measure",
+    "INSTR_ASSET": "Instrument or asset",
+    "INSTRUMENT_FM": "Instrument type",
+    "IR_BUS_COV": "Business coverage",
+    "IR_FV_TYPE": "Fixed or variable rate",
+    "LFS_BREAKDOWN": "Breakdown",
+    "LFS_INDICATOR": "Indicator",
+    "MATURITY_NOT_IRATE": "Maturity or rate fixation",
+    "PROVIDER_FM": "Provider",
+    "PROVIDER_FM_ID": "Instrument",
+    "REF_AREA": "Country or area",
+    "SERIES_DENOM": "Series denomination",
+    "STO": "Stock or flow",
+    "STS_INSTITUTION": "Data provider",
+}
+# As in "Concept - BCS context" and "Data type in the Euro short-term rate context".
+CONTEXT_SUFFIX_REGEX = re.compile(r"( - | in the ).* context$")
+
 
 def get_dataset_name(dataset_id: str, ecb_name: str) -> str:
     return DATASET_NAMES.get(dataset_id, ecb_name)
+
+
+def get_dimension_name(dimension_id: str, ecb_name: str) -> str:
+    return DIMENSION_NAMES.get(dimension_id) or CONTEXT_SUFFIX_REGEX.sub("", ecb_name)

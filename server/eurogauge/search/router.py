@@ -3,7 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from eurogauge.context import ContextDependency
+from eurogauge.keys import parse_key_pattern
+from eurogauge.search.criteria import SearchFilters, parse_area_codes, parse_frequencies
 from eurogauge.search.schemas import Scheme, SearchResponse
+from eurogauge.search.service import search_series
 
 MAX_QUERY_LENGTH = 200
 
@@ -39,4 +42,10 @@ async def get_search_results(
     scheme: Scheme = "published",
 ) -> SearchResponse:
     """Return the matching series, best first, and the codes that would narrow the search."""
-    raise NotImplementedError
+    filters = SearchFilters(
+        published_only=scheme == "published",
+        key_pattern=parse_key_pattern(key_pattern, "keyPattern") if key_pattern.strip() else None,
+        frequencies=parse_frequencies(frequency),
+        area_codes=parse_area_codes(area),
+    )
+    return await search_series(context, query, filters)

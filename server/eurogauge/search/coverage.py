@@ -1,0 +1,77 @@
+"""Loads what a search within one dataset needs, and reports whether the index holds all of it."""
+
+from contextlib import suppress
+from dataclasses import dataclass
+from functools import partial
+
+from eurogauge.context import AppContext
+from eurogauge.errors import UnavailableError
+from eurogauge.keys import KeyPattern
+from eurogauge.search.listings import (
+    Listing,
+    ListingState,
+    exceeds_size_cap,
+    find_covering_listing,
+    list_published_listings,
+)
+from eurogauge.search.loader import load_due_listings, read_listing_states
+from eurogauge.search.patterns import replace_segment
+from eurogauge.search.schemas import SearchStatus
+from eurogauge.search.scope import DatasetScope
+
+
+@dataclass(frozen=True)
+class Coverage:
+    scope: DatasetScope
+    states: dict[str, ListingState]
+    failure: UnavailableError | None = None
+
+    @property
+    def required_listings(self) -> list[Listing]:
+        if self.scope.published_only:
+            return list_published_listings([self.scope.dataset])
+        pattern = self.scope.pattern
+        return [find_covering_listing(self.states.values(), pattern) or Listing(pattern, is_published=False)]
+
+    @property
+    def status(self) -> SearchStatus:
+        if self.covers_pattern(self.scope.pattern):
+            return "complete"
+        if not self.scope.published_only and exceeds_size_cap(self.states.values(), self.scope.pattern):
+            return "limit_exceeded"
+        return "partial" if self.failure else "loading"
+
+    def covers_pattern(self, pattern: KeyPattern) -> bool:
+        if self.scope.published_only:
+            return all(listing.name in self.states for listing in self.required_listings)
+        return find_covering_listing(self.states.values(), pattern) is not None
+
+    def covers_dimension(self, position: int) -> bool:
+        """Return whether the index would still hold every match without that dimension's filter."""
+        return self.covers_pattern(replace_segment(self.scope.pattern, position, ()))
+
+
+async def poll_required_listings(context: AppContext, coverage: Coverage, timeout_seconds: float) -> None:
+    # Missing listings go first, so that a refresh that fails does not hold them up.
+    listings = sorted(coverage.required_listings, key=lambda listing: listing.name in coverage.states)
+    subject = f"published {coverage.scope.dataset.id}" if coverage.scope.published_only else listings[0].name
+    load = partial(load_due_listings, context, listings)
+    await context.polled_loads.poll_load(f"indexing of {subject}", load, timeout_seconds)
+
+
+async def load_coverage(context: AppContext, scope: DatasetScope) -> Coverage:
+    """Wait briefly for missing listings. Expired ones are used while they refresh."""
+    coverage = Coverage(scope, await read_listing_states(context, scope.dataset.id))
+    if coverage.status == "loading":
+        failure = None
+        try:
+            await poll_required_listings(context, coverage, context.settings.listing_wait_seconds)
+        except UnavailableError as error:
+            failure = error
+        return Coverage(scope, await read_listing_states(context, scope.dataset.id), failure)
+    if coverage.status == "complete" and any(
+        coverage.states[listing.name].is_expired for listing in coverage.required_listings
+    ):
+        with suppress(UnavailableError):
+            await poll_required_listings(context, coverage, timeout_seconds=0)
+    return coverage
