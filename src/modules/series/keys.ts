@@ -1,0 +1,33 @@
+/** The most series that the server resolves for one key pattern. */
+const MAX_KEY_COMBINATIONS = 300;
+
+const KEY_SYNTAX = /^\w+(\.\w+(\+\w+)*)+$/;
+
+/** Returns the form in which the server and the cache identify a series key or key pattern. */
+export function normalizeKey(text: string): string {
+  return text
+    .replace(/\s/g, "")
+    .toUpperCase()
+    .replace("/", ".")
+    .split(".")
+    .map((segment) => [...new Set(segment.split("+"))].sort().join("+"))
+    .join(".");
+}
+
+export function countKeyCombinations(keyPattern: string): number {
+  return keyPattern.split(".").reduce((count, segment) => count * segment.split("+").length, 1);
+}
+
+/** Whether /series and /latest accept `key`: a series key, or a `+` pattern with no wildcard. */
+export function isValidKey(key: string): boolean {
+  return KEY_SYNTAX.test(key) && countKeyCombinations(key) <= MAX_KEY_COMBINATIONS;
+}
+
+export function matchesKeyPattern(seriesKey: string, keyPattern: string): boolean {
+  const codes = seriesKey.split(".");
+  const segments = keyPattern.split(".");
+  return (
+    codes.length === segments.length &&
+    codes.every((code, index) => segments[index] === "" || segments[index]?.split("+").includes(code))
+  );
+}

@@ -1,0 +1,35 @@
+import type { Observation } from "../api/types";
+
+const NORMAL_LABEL = "Normal";
+
+const STATUS_LABELS: Record<string, string> = {
+  "": NORMAL_LABEL,
+  A: NORMAL_LABEL,
+  B: "Series break",
+  D: "Other definition",
+  E: "Estimated",
+  F: "Forecast",
+  G: "Experimental",
+  I: "Imputed",
+  J: "Derogation",
+  K: "Included elsewhere",
+  N: "Not significant",
+  P: "Provisional",
+  R: "Revised",
+  S: "Special event",
+  U: "Low reliability",
+  V: "Unvalidated",
+};
+
+const MISSING_VALUE_LABELS: Record<string, string> = { H: "Holiday", L: "Not collected", Q: "Suppressed" };
+
+export function getStatusLabel({ value, status }: Observation): string {
+  if (value === null) return MISSING_VALUE_LABELS[status] ?? "Missing";
+  return STATUS_LABELS[status] ?? `Status ${status}`;
+}
+
+/** Returns the status in words, or null when it is Normal. */
+export function getNotableStatusLabel(observation: Observation): string | null {
+  const label = getStatusLabel(observation);
+  return label === NORMAL_LABEL ? null : label;
+}

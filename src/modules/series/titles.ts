@@ -1,0 +1,48 @@
+import type { SeriesRef } from "../api/types";
+import { findBasketItem } from "../baskets/baskets";
+import { joinParts } from "../format/text";
+
+type PartGetter = (series: SeriesRef) => string | undefined;
+
+/** Returns the basket's short title if the series has one, else the ECB's. Neither names the area. */
+export function getIndicatorTitle(series: SeriesRef): string {
+  return findBasketItem(series.key)?.title ?? series.indicator;
+}
+
+function countDistinct(values: unknown[]): number {
+  return new Set(values).size;
+}
+
+/**
+ * Returns one label per series, made of what differs between them: "Germany" among countries,
+ * "Core inflation · Italy" among indicators and countries. Labels are distinct if the keys are.
+ */
+export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
+  if (seriesList.length === 1) return seriesList.map(getIndicatorTitle);
+
+  const leadingParts = [seriesList.map(getIndicatorTitle), seriesList.map((series) => series.area?.name)].filter(
+    (parts) => countDistinct(parts) > 1,
+  );
+  let labels = seriesList.map((_, index) => joinParts(...leadingParts.map((parts) => parts[index])));
+
+  const dimensionIds = new Set(seriesList.flatMap((series) => series.dimensions.map(({ id }) => id)));
+  const dimensionGetters = [...dimensionIds].map(
+    (dimensionId): PartGetter =>
+      (series) =>
+        series.dimensions.find(({ id }) => id === dimensionId)?.label,
+  );
+  for (const getPart of [...dimensionGetters, (series: SeriesRef) => series.key]) {
+    const extendedLabels = seriesList.map((series, index) => {
+      const isAmbiguous = labels.some((label, otherIndex) => otherIndex !== index && label === labels[index]);
+      return joinParts(labels[index], isAmbiguous && getPart(series));
+    });
+    if (countDistinct(extendedLabels) > countDistinct(labels)) labels = extendedLabels;
+  }
+  return labels;
+}
+
+export function getSelectionTitle(seriesList: SeriesRef[]): string {
+  const [firstTitle = "", ...otherTitles] = new Set(seriesList.map(getIndicatorTitle));
+  if (otherTitles.length === 0) return firstTitle;
+  return `${firstTitle} and ${otherTitles.length === 1 ? otherTitles[0] : `${otherTitles.length} more`}`;
+}
