@@ -1,0 +1,7 @@
+export interface ExplorerParams {
+  focusSearch?: boolean;
+}
+
+export interface DatasetParams {
+  datasetId: string;
+}
