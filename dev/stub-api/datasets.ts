@@ -1,6 +1,6 @@
 import type { Category, Dataset } from "../../src/modules/api/types";
 
-export const AREA_DIMENSION_ID = "REF_AREA";
+const AREA_DIMENSION_ID = "REF_AREA";
 
 const DIMENSION_NAMES: Record<string, string> = {
   FREQ: "Frequency",
