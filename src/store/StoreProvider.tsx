@@ -3,6 +3,7 @@ import { Provider } from "react-redux";
 import { useAdapters } from "../adapters/AdaptersContext";
 import { createAppStore } from "./createStore";
 import { connectionChanged } from "./networkSlice";
+import { StoredStateGate } from "./user/StoredStateGate";
 
 interface StoreProviderProps {
   apiUrl: string;
@@ -16,5 +17,9 @@ export function StoreProvider({ apiUrl, children }: StoreProviderProps): ReactEl
     () => adapters.network.subscribe((isOnline) => store.dispatch(connectionChanged(isOnline))),
     [adapters, store],
   );
-  return <Provider store={store}>{children}</Provider>;
+  return (
+    <Provider store={store}>
+      <StoredStateGate>{children}</StoredStateGate>
+    </Provider>
+  );
 }

@@ -7,23 +7,34 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import type { AxiosInstance } from "axios";
+import { FLUSH, PERSIST } from "redux-persist";
 import type { Adapters } from "../adapters/types";
 import { createApiClient } from "../modules/api/client";
 import { createFileCache, type FileCache } from "../modules/cache/fileCache";
 import { networkSlice } from "./networkSlice";
 import { resourcesSlice } from "./resources/resourcesSlice";
+import { deletionsSlice } from "./user/deletionsSlice";
+import { createPersistence, type Persistence } from "./user/persistence";
+import { recentSeriesSlice } from "./user/recentSeriesSlice";
+import { savedSelectionsSlice } from "./user/savedSelectionsSlice";
 import { settingsSlice } from "./user/settingsSlice";
+import { storageStatusSlice } from "./user/storageStatusSlice";
 
 interface ThunkServices {
   adapters: Adapters;
   apiClient: AxiosInstance;
   fileCache: FileCache;
+  persistence: Persistence;
 }
 
 const rootReducer = combineReducers({
   network: networkSlice.reducer,
   resources: resourcesSlice.reducer,
   settings: settingsSlice.reducer,
+  savedSelections: savedSelectionsSlice.reducer,
+  recentSeries: recentSeriesSlice.reducer,
+  deletions: deletionsSlice.reducer,
+  storageStatus: storageStatusSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -36,9 +47,10 @@ export function createAppStore(adapters: Adapters, apiUrl: string): AppStore {
     adapters,
     apiClient: createApiClient(apiUrl),
     fileCache: createFileCache(adapters.cacheFiles, apiUrl),
+    persistence: createPersistence(adapters.stateStorage, () => store),
   };
-  return configureStore({
-    reducer: rootReducer,
+  const store: AppStore = configureStore({
+    reducer: services.persistence.wrapReducer<RootState>(rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
@@ -46,8 +58,9 @@ export function createAppStore(adapters: Adapters, apiUrl: string): AppStore {
         immutableCheck: { ignoredPaths: ["resources.entries"] },
         serializableCheck: {
           ignoredPaths: ["resources.entries"],
-          ignoredActions: Object.values(resourcesSlice.actions).map((action) => action.type),
+          ignoredActions: [PERSIST, FLUSH, ...Object.values(resourcesSlice.actions).map((action) => action.type)],
         },
       }),
   });
+  return store;
 }

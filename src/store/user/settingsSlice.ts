@@ -1,24 +1,22 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { DecimalSeparator } from "../../modules/format/number";
-import type { RangePreset } from "../../modules/selection/selection";
+import * as v from "valibot";
+import { RANGE_PRESETS } from "../../modules/selection/selection";
 
-export interface Settings {
-  scheme: "published" | "all";
-  defaultRange: RangePreset;
-  decimalSeparator: DecimalSeparator;
-  appearance: "system" | "light" | "dark";
-}
+/** A stored setting that is missing or invalid takes its default, whatever the others hold. */
+export const settingsSchema = v.object({
+  scheme: v.fallback(v.picklist(["published", "all"]), "published"),
+  defaultRange: v.fallback(v.picklist(RANGE_PRESETS), "5Y"),
+  decimalSeparator: v.fallback(v.picklist(["dot", "comma"]), "dot"),
+  appearance: v.fallback(v.picklist(["system", "light", "dark"]), "system"),
+});
 
-const initialState: Settings = {
-  scheme: "published",
-  defaultRange: "5Y",
-  decimalSeparator: "dot",
-  appearance: "system",
-};
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = v.getFallbacks(settingsSchema);
 
 export const settingsSlice = createSlice({
   name: "settings",
-  initialState,
+  initialState: DEFAULT_SETTINGS,
   reducers: {
     settingsChanged: (state, { payload }: PayloadAction<Partial<Settings>>) => ({ ...state, ...payload }),
   },

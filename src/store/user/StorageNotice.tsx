@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from "react";
+import { Notice, type NoticeProps } from "../../components/Notice";
+import { showToast } from "../../components/Toast";
+import { useAppDispatch } from "../hooks";
+import { useStorageProblem } from "./hooks";
+import type { StorageProblem } from "./storageStatusSlice";
+import { loadStoredState } from "./storageThunks";
+
+const TOAST_DURATION_MS = 6_000;
+
+const PROBLEM_NOTICES: Record<StorageProblem, NoticeProps> = {
+  readDelayed: {
+    icon: "time-outline",
+    message: "Your selections and settings are still loading.",
+    detail: "Changes are not saved meanwhile. If this lasts, restart the app.",
+  },
+  readFailed: {
+    icon: "alert-circle-outline",
+    message: "Your selections and settings could not be read.",
+    detail: "They are still on this device. Changes are not saved meanwhile.",
+  },
+  corrupt: {
+    icon: "alert-circle-outline",
+    message: "Your selections and settings are damaged.",
+    detail: "Changes are not saved until you reset them.",
+  },
+  newerVersion: {
+    icon: "alert-circle-outline",
+    message: "Your selections and settings need a newer Eurogauge.",
+    detail: "Update the app to use them. Changes are not saved meanwhile.",
+  },
+  writeFailed: {
+    icon: "alert-circle-outline",
+    message: "Your changes could not be saved.",
+    detail: "Your device may be out of space.",
+  },
+};
+
+/** Announces each storage problem once, on whichever screen is open. */
+export function useStorageProblemToast(): void {
+  const problem = useStorageProblem();
+  useEffect(() => {
+    if (problem) showToast(PROBLEM_NOTICES[problem], TOAST_DURATION_MS);
+  }, [problem]);
+}
+
+/** Describes a storage problem for as long as it lasts, with the action that can end it. */
+export function StorageNotice(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const problem = useStorageProblem();
+  if (!problem) return null;
+  const actions: Partial<Record<StorageProblem, NoticeProps["action"]>> = {
+    readFailed: { label: "Retry", onPress: () => void dispatch(loadStoredState()) },
+    corrupt: { label: "Reset", onPress: () => void dispatch(loadStoredState({ resetIfCorrupt: true })) },
+  };
+  return <Notice {...PROBLEM_NOTICES[problem]} action={actions[problem]} />;
+}
