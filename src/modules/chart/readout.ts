@@ -1,0 +1,35 @@
+import { bisector, least } from "d3-array";
+import type { Observation } from "../api/types";
+import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
+import { parsePeriod, type IsoDate } from "../series/period";
+import { fromEpochDay, getMaxGapDays, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
+import { getLastDayInForce } from "./eventSeries";
+
+export interface Readout {
+  period: string;
+  /** One entry per series of the selection, in its order; null where a series has no observation. */
+  observations: (Observation | null)[];
+}
+
+const startBisector = bisector((observation: Observation) => parsePeriod(observation.period).start);
+
+/** Returns the observation that applies on `date`. For a daily series on a Sunday, that is Friday's. */
+function findObservationOn(series: DisplayedSeries, date: IsoDate, today: IsoDate): Observation | null {
+  const index = startBisector.right(series.observations, date) - 1;
+  const observation = series.observations[index];
+  if (!observation) return null;
+  if (series.isEventSeries) return date <= getLastDayInForce(series, index, today) ? observation : null;
+  const ageDays = toEpochDay(date) - toEpochDay(parsePeriod(observation.period).end);
+  return ageDays <= (series.frequency === "D" ? getMaxGapDays("D") : 0) ? observation : null;
+}
+
+/** Reads every series at `day`, an entry of the chart's timeline, with one binary search each. */
+export function buildReadout({ seriesList, today }: SelectionData, day: EpochDay): Readout {
+  const date = fromEpochDay(day);
+  const observations = seriesList.map((series) => findObservationOn(series, date, today));
+  const currentPeriods = observations
+    .flatMap((observation) => observation?.period ?? [])
+    .filter((period) => parsePeriod(period).end >= date);
+  const shortestPeriod = least(currentPeriods, (period) => PERIOD_DAY_COUNTS[parsePeriod(period).frequency]);
+  return { period: shortestPeriod ?? date, observations };
+}

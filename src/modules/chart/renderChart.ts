@@ -1,0 +1,63 @@
+import type { Colors } from "../../theme/colors";
+import { TEXT_STYLES } from "../../theme/typography";
+import type { SelectionData } from "../selection/selectionData";
+import { layoutChart, type ChartLayout, type LayoutOptions, type Mark, type Panel } from "./layout";
+import { renderSvg } from "./markup";
+import { buildChartModel } from "./model";
+import { renderAxes, type ChartPalette } from "./renderAxes";
+import { renderArea, renderBars, renderLine } from "./renderShapes";
+import { assignSeriesColors } from "./seriesColors";
+
+const STROKE_WIDTHS = { regular: 2, dense: 1.6, muted: 1 };
+
+export interface ChartImage {
+  /** An `<svg>` element, for `SvgXml` or for inline use in HTML. */
+  svg: string;
+  width: number;
+  height: number;
+}
+
+interface ChartStyle extends ChartPalette {
+  /** Must be unique in the document. */
+  gradientId: string;
+}
+
+interface ChartOptions extends Omit<LayoutOptions, "fontSize"> {
+  colors: Colors;
+  pickedKeys: string[] | null;
+}
+
+function renderMark(layout: ChartLayout, panel: Panel, { seriesKey, shape, yScale }: Mark, style: ChartStyle): string {
+  const { plotTop: top, plotBottom: bottom } = panel;
+  const baseline = Math.min(Math.max(yScale(0), top), bottom);
+  const isOnlySeries = layout.panels.length === 1 && panel.marks.length === 1;
+  const color = style.colorByKey.get(seriesKey) ?? style.colors.seriesMuted;
+
+  if (shape.kind === "bars") return renderBars(shape, { color, baseline, marksLatest: isOnlySeries });
+  if (!style.colorByKey.has(seriesKey)) {
+    return renderLine(shape, { color, strokeWidth: STROKE_WIDTHS.muted, marksLatest: false });
+  }
+  const isDense = shape.segments.reduce((count, { points }) => count + points.length, 0) > layout.width;
+  const strokeWidth = isDense ? STROKE_WIDTHS.dense : STROKE_WIDTHS.regular;
+  const area = isOnlySeries ? renderArea(shape, { color, gradientId: style.gradientId, top, bottom, baseline }) : "";
+  return area + renderLine(shape, { color, strokeWidth, marksLatest: true });
+}
+
+export function renderPanels(layout: ChartLayout, style: ChartStyle): ChartImage[] {
+  const isColored = (mark: Mark): boolean => style.colorByKey.has(mark.seriesKey);
+  return layout.panels.map((panel) => {
+    const marksBackToFront = [...panel.marks.filter((mark) => !isColored(mark)), ...panel.marks.filter(isColored)];
+    const svg = renderSvg(layout.width, panel.height, [
+      renderAxes(layout, panel, style),
+      ...marksBackToFront.map((mark) => renderMark(layout, panel, mark, style)),
+    ]);
+    return { svg, width: layout.width, height: panel.height };
+  });
+}
+
+/** Draws a selection for an export: one image, and one more per unit beyond two. None if the range has no value. */
+export function renderChart(data: SelectionData, { colors, pickedKeys, ...options }: ChartOptions): ChartImage[] {
+  const layout = layoutChart(buildChartModel(data), { ...options, fontSize: TEXT_STYLES.axis.fontSize });
+  const colorByKey = assignSeriesColors(data, pickedKeys, colors);
+  return renderPanels(layout, { colors, colorByKey, gradientId: "chart-area" });
+}
