@@ -22,7 +22,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from eurogauge.keys import KeyPattern
 from eurogauge.search.listings import EMPTY_LISTING_TTL, LISTING_RETENTION, Listing, ListingState
 from eurogauge.search.models import IndexedSeries, StoredListing
-from eurogauge.search.rows import IndexRow
+from eurogauge.search.rows import IndexRow, collect_words
+from eurogauge.search.vocabulary import insert_words
 
 # Other requests run between batches.
 INSERT_BATCH_SIZE = 250
@@ -124,6 +125,7 @@ async def store_listing(session: AsyncSession, listing: Listing, rows: Sequence[
     await upsert_rows(session, listing, rows or [], stored.fetched_at)
     if removed_keys:
         await release_keys(session, dataset_id, removed_keys)
+    await insert_words(session, collect_words(rows or []))
 
 
 async def delete_unused_listings(session: AsyncSession, retained_names: Collection[str]) -> None:
@@ -137,5 +139,5 @@ async def delete_unused_listings(session: AsyncSession, retained_names: Collecti
     for dataset_id in sorted(set(await session.exec(select(StoredListing.dataset_id).where(*is_unused)))):
         await lock_dataset(session, dataset_id)
         statement = delete(StoredListing).where(col(StoredListing.dataset_id) == dataset_id, *is_unused)
-        key_lists = await session.scalars(statement.returning(col(StoredListing.series_keys)))
+        key_lists = (await session.exec(statement.returning(col(StoredListing.series_keys)))).scalars()
         await release_keys(session, dataset_id, set().union(*key_lists))

@@ -44,6 +44,14 @@ class IndexedSeries(SQLModel, table=True):
     fetched_at: datetime = Field(sa_column=Column(DateTime(timezone=True), nullable=False))
 
 
+class IndexedWord(SQLModel, table=True):
+    """A word that an indexed series has or once had."""
+
+    __tablename__ = "indexed_word"
+
+    word: str = Field(sa_column=Column(Text(collation="C"), primary_key=True))
+
+
 class StoredListing(SQLModel, table=True):
     """The ECB's answer to one request for a list of series."""
 

@@ -1,5 +1,6 @@
 """Turns a listing's message into rows of the series index."""
 
+from collections.abc import Iterable
 from typing import TypedDict
 
 from eurogauge.datasets.names import get_dataset_name
@@ -60,6 +61,13 @@ def build_index_row(parsed: ParsedSeries) -> IndexRow:
         ),
         series_ref_json=series.model_dump_json(),
     )
+
+
+def collect_words(rows: Iterable[IndexRow]) -> set[str]:
+    words: set[str] = set()
+    for row in rows:
+        words.update(row["primary_words"].split(), row["secondary_words"].split(), row["other_words"].split())
+    return words
 
 
 def parse_index_rows(body: bytes, dataset_id: str) -> list[IndexRow]:

@@ -26,6 +26,7 @@ from eurogauge.search.models import IndexedSeries
 from eurogauge.search.schemas import SearchResponse, SearchStatus
 from eurogauge.search.scope import DatasetScope, build_scope_pattern
 from eurogauge.search.terms import split_words
+from eurogauge.search.vocabulary import complete_terms
 from eurogauge.series.schemas import SeriesRef
 
 
@@ -109,6 +110,7 @@ async def search_series(context: AppContext, text: str, filters: SearchFilters) 
             if coverage
             else await select_index_status(session, catalog, filters.published_only)
         )
+        query = await complete_terms(session, query)
         await configure_planner(session)
         select_rows = select_suggestions if status == "limit_exceeded" else select_matches
         matches = await select_rows(session, query, filters)

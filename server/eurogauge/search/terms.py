@@ -22,6 +22,8 @@ class Term:
 
     word: str
     alternatives: tuple[str, ...]
+    completions: tuple[str, ...] | None = None
+    """All the longer words of the index that start with `word`, if they are known."""
 
     @property
     def is_prefix(self) -> bool:
@@ -35,10 +37,14 @@ class Term:
 
     def build_tsquery(self, weights: str = "", *, allow_prefix: bool = True) -> str:
         """Return `to_tsquery` input, restricted to `weights` such as "AB" if any are given."""
-        weight_label = f":{weights}" if weights else ""
-        word_label = f":*{weights}" if allow_prefix and self.is_prefix else weight_label
-        phrases = [" & ".join(word + weight_label for word in item.split()) for item in self.alternatives]
-        return f"({' | '.join([self.word + word_label, *phrases])})"
+        completions = self.completions if allow_prefix and self.is_prefix else ()
+        label = f":{weights}" if weights else ""
+        operands = [
+            " & ".join(word + label for word in phrase.split())
+            for phrase in (*self.alternatives, *(completions or ()))
+        ]
+        operands.append(f"{self.word}:*{weights}" if completions is None else self.word + label)
+        return f"({' | '.join(operands)})"
 
 
 def split_words(text: str) -> list[str]:

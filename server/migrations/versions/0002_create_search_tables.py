@@ -56,10 +56,11 @@ def upgrade() -> None:
         sa.Column("series_ref_json", sa.Text, nullable=False),
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
     )
+    op.create_table("indexed_word", sa.Column("word", sa.Text(collation="C"), primary_key=True))
     for name, condition in WORD_INDEX_CONDITIONS.items():
         op.create_index(name, "indexed_series", ["words"], postgresql_using="gin", postgresql_where=condition)
 
 
 def downgrade() -> None:
-    for table in ("indexed_series", "stored_listing", "stored_structure", "stored_dataset"):
+    for table in ("indexed_word", "indexed_series", "stored_listing", "stored_structure", "stored_dataset"):
         op.drop_table(table)

@@ -1,0 +1,1 @@
+from tests.explorer import ecb, server  # noqa: F401 (fixtures)
