@@ -1,0 +1,50 @@
+import { greatest } from "d3-array";
+import { formatPeriod } from "../format/date";
+import type { FigureFormat } from "../format/figure";
+import { roundToDecimals } from "../format/number";
+import { joinParts } from "../format/text";
+import type { SelectionData } from "../selection/selectionData";
+import { EU_COUNTRIES, type Country } from "../series/countries";
+import { buildQuantileClasses, type ValueClass } from "./classes";
+import { findMapValues, type MapValues } from "./mapValues";
+import { buildRanking, type RankingRow } from "./ranking";
+
+/** Everything that the map, its legend and its ranking show for one period. */
+export interface Choropleth extends Pick<MapValues, "period" | "periodKind"> {
+  /** Such as "% of GDP · 27 EU countries · latest, Q2 2026". Its unit goes with `formatFigure`. */
+  caption: string;
+  format: FigureFormat;
+  classes: ValueClass[];
+  ranking: RankingRow[];
+  /** The EU countries that have no value, with or without a series. */
+  missingCountries: Country[];
+}
+
+/** `mapPeriod` is null for the latest values. Returns null if no EU country has a value in the range. */
+export function buildChoropleth(data: SelectionData, mapPeriod: string | null): Choropleth | null {
+  const values = findMapValues(data, mapPeriod);
+  const formatSeries = values && greatest(values.countries, ({ series }) => series.decimals)?.series;
+  if (!formatSeries) return null;
+
+  const { period, periodKind, countries, countryCount } = values;
+  const { baseUnit, decimals, isPercentage, unitMultiplier, currency } = formatSeries;
+  // Values that read the same must share a class.
+  const classes = buildQuantileClasses(
+    countries.map(({ observation }) => roundToDecimals(observation.value, decimals)),
+  );
+  const periodPrefix = periodKind === "past" ? "" : `${periodKind}, `;
+  return {
+    period,
+    periodKind,
+    caption: joinParts(baseUnit, `${countryCount} EU countries`, periodPrefix + formatPeriod(period)),
+    format: { decimals, isPercentage, unitMultiplier, currency },
+    classes,
+    ranking: buildRanking(values, classes, decimals),
+    missingCountries: EU_COUNTRIES.filter(({ code }) => !countries.some(({ area }) => area.code === code)),
+  };
+}
+
+/** Returns the caption of the map, or only its unit if the range is empty. */
+export function getMapCaption(data: SelectionData, mapPeriod: string | null): string {
+  return buildChoropleth(data, mapPeriod)?.caption ?? data.seriesList[0]?.baseUnit ?? "";
+}
