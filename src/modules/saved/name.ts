@@ -1,3 +1,5 @@
+import { countGraphemes } from "unicode-segmenter/grapheme";
+
 export const MAX_NAME_LENGTH = 60;
 
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
@@ -9,7 +11,7 @@ export function normalizeName(text: string): string {
 
 /** Counts grapheme clusters, so an accented letter, a flag or any other emoji is one character. */
 export function countNameCharacters(text: string): number {
-  return [...normalizeName(text)].length;
+  return countGraphemes(normalizeName(text));
 }
 
 function foldCase(text: string): string {

@@ -1,7 +1,7 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
+import { useStorageProblemToast } from "../../components/saved/useStorageNotice";
 import { useAppDispatch, useAppSelector } from "../hooks";
-import { useStorageProblemToast } from "./StorageNotice";
 import { readTimedOut } from "./storageStatusSlice";
 import { loadStoredState } from "./storageThunks";
 

@@ -1,14 +1,16 @@
-import { useEffect, type ReactElement } from "react";
-import { Notice, type NoticeProps } from "../../components/Notice";
-import { showToast } from "../../components/Toast";
-import { useAppDispatch } from "../hooks";
-import { useStorageProblem } from "./hooks";
-import type { StorageProblem } from "./storageStatusSlice";
-import { loadStoredState } from "./storageThunks";
+import { useEffect } from "react";
+import { useAppDispatch } from "../../store/hooks";
+import { useStorageProblem } from "../../store/user/hooks";
+import type { StorageProblem } from "../../store/user/storageStatusSlice";
+import { loadStoredState } from "../../store/user/storageThunks";
+import type { NoticeProps } from "../Notice";
+import { showToast } from "../Toast";
+
+type StorageNotice = NoticeProps & Required<Pick<NoticeProps, "icon">>;
 
 const TOAST_DURATION_MS = 6_000;
 
-const PROBLEM_NOTICES: Record<StorageProblem, NoticeProps> = {
+const PROBLEM_NOTICES: Record<StorageProblem, StorageNotice> = {
   readDelayed: {
     icon: "time-outline",
     message: "Your selections and settings are still loading.",
@@ -45,7 +47,7 @@ export function useStorageProblemToast(): void {
 }
 
 /** Describes a storage problem for as long as it lasts, with the action that can end it. */
-export function StorageNotice(): ReactElement | null {
+export function useStorageNotice(): StorageNotice | null {
   const dispatch = useAppDispatch();
   const problem = useStorageProblem();
   if (!problem) return null;
@@ -53,5 +55,5 @@ export function StorageNotice(): ReactElement | null {
     readFailed: { label: "Retry", onPress: () => void dispatch(loadStoredState()) },
     corrupt: { label: "Reset", onPress: () => void dispatch(loadStoredState({ resetIfCorrupt: true })) },
   };
-  return <Notice {...PROBLEM_NOTICES[problem]} action={actions[problem]} />;
+  return { ...PROBLEM_NOTICES[problem], action: actions[problem] };
 }

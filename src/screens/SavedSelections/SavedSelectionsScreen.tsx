@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { EmptyState } from "../../components/EmptyState";
+import { Notice } from "../../components/Notice";
+import { useStorageNotice } from "../../components/saved/useStorageNotice";
+import { Screen } from "../../components/Screen";
+import { ScreenScrollView } from "../../components/ScreenScrollView";
+import { useAppSelector } from "../../store/hooks";
+import { SelectionList } from "./components/SelectionList";
+
+function InvalidRecordsNotice(): ReactElement | null {
+  const recordCount = useAppSelector((state) => state.savedSelections.invalidRecords.length);
+  if (recordCount === 0) return null;
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      message={`${recordCount} saved ${recordCount === 1 ? "selection" : "selections"} could not be read.`}
+      detail="Nothing was deleted from this device."
+    />
+  );
+}
+
+export function SavedSelectionsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const records = useAppSelector((state) => state.savedSelections.records);
+  const storageNotice = useStorageNotice();
+
+  const openExplorer = (): void => navigation.navigate("Main", { screen: "Explorer" });
+  // Without stored state, an empty list does not mean that the user has no selections.
+  const emptyState = storageNotice ? (
+    <EmptyState
+      icon={storageNotice.icon}
+      title={storageNotice.message}
+      message={storageNotice.detail}
+      action={storageNotice.action}
+    />
+  ) : (
+    <EmptyState
+      icon="bookmark-outline"
+      title="No saved selections yet."
+      message="Save one from any chart"
+      action={{ label: "Open Data explorer", onPress: openExplorer }}
+    />
+  );
+  const storageNotices = (
+    <>
+      {storageNotice && <Notice {...storageNotice} />}
+      <InvalidRecordsNotice />
+    </>
+  );
+
+  return (
+    // Android needs this as well as iOS: an edge-to-edge window is not resized for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen title="Saved selections" navigationButton="menu">
+        {records.length > 0 ? (
+          <SelectionList records={records} storageNotices={storageNotices} />
+        ) : (
+          <ScreenScrollView>
+            <InvalidRecordsNotice />
+            {emptyState}
+          </ScreenScrollView>
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

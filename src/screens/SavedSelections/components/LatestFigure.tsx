@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { ChangeBadge } from "../../../components/ChangeBadge";
+import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
+import { Figure } from "../../../components/Figure";
+import { NO_DATA_TITLE } from "../../../components/LoadStateView";
+import { Skeleton } from "../../../components/Skeleton";
+import { Sparkline } from "../../../components/Sparkline";
+import { Text } from "../../../components/Text";
+import type { RequestFailure } from "../../../modules/api/client";
+import { formatPeriod } from "../../../modules/format/date";
+import { joinParts } from "../../../modules/format/text";
+import { getNotableStatusLabel } from "../../../modules/series/status";
+import { SPACING } from "../../../theme/metrics";
+import { useLayoutClass } from "../../../theme/useLayoutClass";
+import type { FigureState } from "../useSelectionFigures";
+
+const SPARKLINE_HEIGHT = 42;
+const SPARKLINE_WIDTHS = { regular: 112, narrow: 72, stacked: "100%" } as const;
+
+function describeFailure(reason: RequestFailure["reason"]): string {
+  if (reason === "no_data") return NO_DATA_TITLE;
+  return reason === "offline"
+    ? "The latest figure is not available offline."
+    : "The latest figure could not be loaded.";
+}
+
+export function LatestFigure({ figure, failureReason }: Omit<FigureState, "refreshedAt">): ReactElement {
+  const sparklineSize = { width: SPARKLINE_WIDTHS[useLayoutClass()], height: SPARKLINE_HEIGHT };
+  if (failureReason) {
+    return (
+      <Text variant="caption" color="textMuted">
+        {describeFailure(failureReason)}
+      </Text>
+    );
+  }
+  if (!figure) {
+    return (
+      <View style={styles.row}>
+        <View style={[styles.texts, styles.skeletons]}>
+          <Skeleton width={90} height={12} />
+          <Skeleton width={150} height={26} />
+          <Skeleton width={120} height={12} />
+        </View>
+        <Skeleton {...sparklineSize} />
+      </View>
+    );
+  }
+
+  const { series, label } = figure;
+  const { latest, previous } = series;
+  return (
+    <View>
+      <Text variant="smallStrong" color="textMuted">
+        {label}
+      </Text>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <View style={styles.value}>
+            <Figure value={latest.value} format={series} variant="figure" />
+            <ChangeBadge format={series} latest={latest.value} previous={previous?.value} />
+          </View>
+          <Text variant="small" color="textMuted">
+            {joinParts(series.baseUnit, formatPeriod(latest.period), getNotableStatusLabel(latest))}
+          </Text>
+          <DiscontinuedNote series={series} latestPeriod={latest.period} />
+        </View>
+        <Sparkline series={series} style={sparklineSize} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.gap },
+  texts: { flex: 1, minWidth: "50%" },
+  skeletons: { gap: 6 },
+  value: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+});

@@ -1,0 +1,79 @@
+import { useRef, type ReactElement } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SourceNote } from "../../../components/DataOriginText";
+import { LoadStateView } from "../../../components/LoadStateView";
+import { Notice } from "../../../components/Notice";
+import { SectionTitle } from "../../../components/SectionTitle";
+import { useRefreshControl } from "../../../components/useRefreshControl";
+import type { SavedSelection } from "../../../modules/saved/savedSelection";
+import { SPACING } from "../../../theme/metrics";
+import { useFigureSources } from "../useSelectionFigures";
+import { SelectionCard } from "./SelectionCard";
+
+interface SelectionListProps {
+  records: SavedSelection[];
+  storageNotices: ReactElement;
+}
+
+export function SelectionList({ records, storageNotices }: SelectionListProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sources = useFigureSources(records);
+  const { origin, failure, refresh } = sources;
+  const refreshControl = useRefreshControl(refresh);
+  const listRef = useRef<FlatList<SavedSelection>>(null);
+  const focusedIdRef = useRef<string | null>(null);
+
+  /** The keyboard shortens the list, which can hide the name that is being edited. */
+  function scrollToFocusedName(): void {
+    const index = records.findIndex(({ id }) => id === focusedIdRef.current);
+    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }
+
+  const header = (
+    <>
+      {storageNotices}
+      {!origin && failure && (
+        <Notice
+          icon="cloud-offline-outline"
+          message={failure.reason === "offline" ? "You are offline" : "Data service unavailable"}
+          action={{ label: "Retry", onPress: refresh }}
+        />
+      )}
+      <SectionTitle title={records.length === 1 ? "1 selection" : `${records.length} selections`} />
+    </>
+  );
+
+  return (
+    // The list needs no figures to be of use, so a failure never replaces it.
+    <LoadStateView state={{ ...sources, failure: origin && failure }}>
+      <FlatList
+        ref={listRef}
+        data={records}
+        renderItem={({ item }) => (
+          <SelectionCard
+            record={item}
+            sources={sources}
+            onNameFocusChange={(isFocused) => {
+              focusedIdRef.current = isFocused ? item.id : null;
+            }}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={<SourceNote origin={origin} />}
+        refreshControl={refreshControl}
+        onLayout={scrollToFocusedName}
+        keyboardShouldPersistTaps="handled"
+        // On Android, clipping a row that the keyboard has covered would take the focus from its field.
+        removeClippedSubviews={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.screen }]}
+      />
+    </LoadStateView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+  header: { gap: SPACING.gap },
+});

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from "react";
+import { shallowEqual } from "react-redux";
+import { describeSelection } from "../../../components/saved/describeSelection";
+import { Sheet } from "../../../components/Sheet";
+import { showToast } from "../../../components/Toast";
+import { getRequestKey } from "../../../modules/api/resources";
+import type { Series } from "../../../modules/api/types";
+import { normalizeName } from "../../../modules/saved/name";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { resolveEntries } from "../../../store/resources/entries";
+import { saveSelection, validateSelectionName } from "../../../store/user/selectionThunks";
+import { ActionButton } from "../components/ActionButton";
+import type { SelectionProps } from "../types";
+import { SaveForm } from "./SaveForm";
+
+/** Returns the series that the screen has loaded, before any transformation. */
+function useSourceSeries(seriesKeys: string[]): Series[] {
+  return useAppSelector(({ resources }) => {
+    const entries = seriesKeys.flatMap((key) => resolveEntries(resources.entries, getRequestKey("series", key)));
+    return [...new Set(entries.map((entry) => entry.payload as Series))];
+  }, shallowEqual);
+}
+
+export function SaveAction({ selection, data }: Pick<SelectionProps, "selection" | "data">): ReactElement {
+  const dispatch = useAppDispatch();
+  const sourceSeries = useSourceSeries(selection.seriesKeys);
+  const [isOpen, setIsOpen] = useState(false);
+  const [suggestedName, setSuggestedName] = useState("");
+  // Outlives a swipe or a tap outside the sheet. Only Cancel and a successful save discard it.
+  const [draftName, setDraftName] = useState<string | null>(null);
+
+  function openSheet(): void {
+    const isTitleValid = dispatch(validateSelectionName(data.title)) === null;
+    setSuggestedName(isTitleValid ? data.title : "");
+    setIsOpen(true);
+  }
+
+  function discardDraft(): void {
+    setDraftName(null);
+    setIsOpen(false);
+  }
+
+  function handleStored(name: string): void {
+    discardDraft();
+    showToast({ icon: "checkmark-circle-outline", message: `“${normalizeName(name)}” saved` });
+  }
+
+  return (
+    <>
+      <ActionButton icon="bookmark-outline" label="Save" onPress={openSheet} />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Save selection"
+        subtitle={describeSelection(selection, sourceSeries.length)}
+      >
+        <SaveForm
+          initialName={draftName ?? suggestedName}
+          onChange={setDraftName}
+          onSubmit={(name) => dispatch(saveSelection(name, selection, sourceSeries))}
+          onStored={handleStored}
+          onCancel={discardDraft}
+        />
+      </Sheet>
+    </>
+  );
+}
