@@ -1,0 +1,64 @@
+import { findExtremes } from "../chart/extremes";
+import { formatPeriod } from "../format/date";
+import { formatAbsoluteChange, formatFigure } from "../format/figure";
+import type { DisplayedSeries } from "../selection/selectionData";
+import { computeChange } from "../series/change";
+import { findLatestPair, type ValuedObservation } from "../series/observations";
+import { getNotableStatusLabel } from "../series/status";
+import type { ExportRequest } from "./exportRequest";
+
+export interface KeyFigure {
+  /** In the series' `baseUnit`. */
+  text: string;
+  /** The period, with the status unless it is Normal. */
+  detail: string;
+}
+
+export const KEY_FIGURE_NAMES = ["latest", "change", "low", "high"] as const;
+
+type KeyFigureName = (typeof KEY_FIGURE_NAMES)[number];
+
+const NO_FIGURE: KeyFigure = { text: "–", detail: "" };
+
+export function getKeyFigureLabels({ data: { seriesList, today } }: ExportRequest): Record<KeyFigureName, string> {
+  // A custom range can end before the latest figure.
+  const hasLaterFigure = seriesList.some(({ observations, history }) => {
+    const lastPeriod = findLatestPair(observations, today)?.latest.period;
+    return lastPeriod !== undefined && lastPeriod !== findLatestPair(history, today)?.latest.period;
+  });
+  return { latest: hasLaterFigure ? "Last in range" : "Latest", change: "Change", low: "Low", high: "High" };
+}
+
+/** Formats the key figures of the range. */
+export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): Record<KeyFigureName, KeyFigure> {
+  const { data, decimalSeparator } = request;
+  const pair = findLatestPair(series.observations, data.today);
+  const extremes = findExtremes(series.observations, data.today);
+
+  function describeObservation(observation: ValuedObservation | undefined): KeyFigure {
+    if (!observation) return NO_FIGURE;
+    const period = (series.isEventSeries ? "from " : "") + formatPeriod(observation.period);
+    const status = getNotableStatusLabel(observation);
+    return {
+      text: formatFigure(observation.value, series, decimalSeparator),
+      detail: status ? `${period}, ${status.toLowerCase()}` : period,
+    };
+  }
+
+  function describeChange(): KeyFigure {
+    if (!pair?.previous) return NO_FIGURE;
+    const { latest, previous } = pair;
+    const { absolute } = computeChange({ latest: latest.value, previous: previous.value, decimals: series.decimals });
+    return {
+      text: formatAbsoluteChange(absolute, series, decimalSeparator),
+      detail: `vs ${formatPeriod(previous.period)}`,
+    };
+  }
+
+  return {
+    latest: describeObservation(pair?.latest),
+    change: describeChange(),
+    low: describeObservation(extremes?.low),
+    high: describeObservation(extremes?.high),
+  };
+}

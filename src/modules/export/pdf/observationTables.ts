@@ -1,0 +1,91 @@
+import { max } from "d3-array";
+import type { Observation } from "../../api/types";
+import { estimateTextWidth } from "../../chart/textWidth";
+import { formatPeriod } from "../../format/date";
+import { formatNumber, type DecimalSeparator } from "../../format/number";
+import { joinParts } from "../../format/text";
+import type { DisplayedSeries } from "../../selection/selectionData";
+import { buildTableRows, type TableRow } from "../../selection/tableRows";
+import { getStatusLabel } from "../../series/status";
+import { describeStatusMarks, formatCount, getStatusMark } from "../captions";
+import { splitToFitWidth } from "../layout";
+import type { Section } from "./pagination";
+import { CELL_PADDING, CONTENT_WIDTH, getFontSize } from "./styles";
+import { buildTableSection, type TableCell } from "./table";
+
+export const MAX_PDF_ROW_COUNT = 500;
+
+const PERIOD_COLUMN_WIDTH = 104;
+const MIN_SERIES_COLUMN_WIDTH = 82;
+/** A column is made wide enough for its label to take about this many lines. */
+const LABEL_LINE_COUNT = 3;
+
+function describeRowCount(shownCount: number, totalCount: number, noun: string, separator: DecimalSeparator): string {
+  const total = formatCount(totalCount, noun, separator);
+  return shownCount < totalCount ? `The latest ${shownCount} of ${total}` : total;
+}
+
+function buildSingleTable(
+  { observations, unit, decimals, key }: DisplayedSeries,
+  separator: DecimalSeparator,
+): Section {
+  const shownObservations = observations.slice(-MAX_PDF_ROW_COUNT).reverse();
+  return buildTableSection({
+    heading: "Observations",
+    note: joinParts(describeRowCount(shownObservations.length, observations.length, "observation", separator), key),
+    firstColumnWidth: CONTENT_WIDTH / 3,
+    headerCells: [{ text: "Period" }, { text: unit ? `Value (${unit})` : "Value" }, { text: "Status" }],
+    rows: shownObservations.map((observation) => [
+      { text: formatPeriod(observation.period) },
+      { text: formatNumber(observation.value, decimals, separator) },
+      { text: getStatusLabel(observation) },
+    ]),
+  });
+}
+
+function estimateColumnWidth({ observations, decimals, label }: DisplayedSeries): number {
+  const maxMagnitude = max(observations, ({ value }) => Math.abs(value ?? 0)) ?? 0;
+  const valueWidth = estimateTextWidth(formatNumber(-maxMagnitude, decimals, "dot"), getFontSize("regular"));
+  const labelWidth = estimateTextWidth(label, getFontSize("strong")) / LABEL_LINE_COUNT;
+  return Math.max(valueWidth, labelWidth) + CELL_PADDING.horizontal;
+}
+
+function buildComparisonRow(row: TableRow, seriesList: DisplayedSeries[], separator: DecimalSeparator): TableCell[] {
+  const valueCells = seriesList.map(({ decimals }, index) => {
+    const observation = row.observations[index];
+    const text = formatNumber(observation?.value ?? null, decimals, separator);
+    return observation ? { text, mark: getStatusMark(observation) } : { text };
+  });
+  return [{ text: formatPeriod(row.period) }, ...valueCells];
+}
+
+function listObservations(rows: TableRow[]): Observation[] {
+  return rows.flatMap((row) => row.observations).filter((observation) => observation !== null);
+}
+
+/** The tables share the row limit equally. */
+function buildComparisonTables(seriesList: DisplayedSeries[], separator: DecimalSeparator): Section[] {
+  const columnWidth = Math.max(MIN_SERIES_COLUMN_WIDTH, ...seriesList.map(estimateColumnWidth));
+  const groups = splitToFitWidth(seriesList, columnWidth, CONTENT_WIDTH - PERIOD_COLUMN_WIDTH);
+  return groups.map((group, index) => {
+    const rows = buildTableRows(group).reverse();
+    const shownRows = rows.slice(0, Math.floor(MAX_PDF_ROW_COUNT / groups.length));
+    return buildTableSection({
+      heading: groups.length > 1 ? `Observations, part ${index + 1} of ${groups.length}` : "Observations",
+      note: joinParts(
+        describeRowCount(shownRows.length, rows.length, "period", separator),
+        describeStatusMarks(listObservations(shownRows)),
+      ),
+      firstColumnWidth: PERIOD_COLUMN_WIDTH,
+      headerCells: [{ text: "Period" }, ...group.map(({ label, unit }) => ({ text: label, detail: unit }))],
+      rows: shownRows.map((row) => buildComparisonRow(row, group, separator)),
+    });
+  });
+}
+
+/** Lists the newest observations first, in at most `MAX_PDF_ROW_COUNT` rows. */
+export function buildObservationTables(seriesList: DisplayedSeries[], separator: DecimalSeparator): Section[] {
+  return seriesList.length > 1
+    ? buildComparisonTables(seriesList, separator)
+    : seriesList.map((series) => buildSingleTable(series, separator));
+}

@@ -1,0 +1,63 @@
+import { html } from "./html";
+import { buildTextBlock, joinBlocks, type Block, type Section } from "./pagination";
+import { BLOCK_GAP, CELL_PADDING, CONTENT_WIDTH, estimateTextHeight } from "./styles";
+
+export interface TableCell {
+  text: string;
+  /** A superscript after the text. */
+  mark?: string;
+  /** Small print below the text. */
+  detail?: string;
+}
+
+interface Table {
+  heading: string;
+  note: string;
+  /** The other columns share the remaining width equally. */
+  firstColumnWidth: number;
+  headerCells: TableCell[];
+  rows: TableCell[][];
+}
+
+function buildCell({ text, mark, detail = "" }: TableCell, tag: "th" | "td", textWidth: number): Block {
+  const textClass = tag === "th" ? "strong" : "regular";
+  const parts = [text, mark ? html`<sup>${mark}</sup>` : "", detail && html`<div class="detail">${detail}</div>`];
+  const textHeight = estimateTextHeight(text, textClass, textWidth) + estimateTextHeight(detail, "detail", textWidth);
+  return {
+    content: html`<${tag} class="${textClass}">${parts}</${tag}>`,
+    height: textHeight + 2 * CELL_PADDING.vertical,
+  };
+}
+
+function buildRow(cells: TableCell[], tag: "th" | "td", firstColumnWidth: number): Block {
+  const firstTextWidth = firstColumnWidth - 2 * CELL_PADDING.horizontal;
+  const otherTextWidth = (CONTENT_WIDTH - firstColumnWidth) / (cells.length - 1) - CELL_PADDING.horizontal;
+  const blocks = cells.map((cell, index) => buildCell(cell, tag, index === 0 ? firstTextWidth : otherTextWidth));
+  return {
+    content: html`<tr>
+      ${joinBlocks(blocks).content}
+    </tr>`,
+    height: Math.max(...blocks.map(({ height }) => height)),
+  };
+}
+
+export function buildTableSection({ heading, note, firstColumnWidth, headerCells, rows }: Table): Section {
+  const introduction = joinBlocks([buildTextBlock(heading, "heading", "h2"), buildTextBlock(note, "note")]);
+  const headerRow = buildRow(headerCells, "th", firstColumnWidth);
+  return {
+    blocks: rows.map((cells) => buildRow(cells, "td", firstColumnWidth)),
+    wrapperHeight: introduction.height + BLOCK_GAP + headerRow.height,
+    wrapBlocks: (bodyRows) => html`
+      ${introduction.content}
+      <table>
+        <col style="width: ${firstColumnWidth}px" />
+        <thead>
+          ${headerRow.content}
+        </thead>
+        <tbody>
+          ${bodyRows}
+        </tbody>
+      </table>
+    `,
+  };
+}
