@@ -15,6 +15,14 @@ import type {
 
 const MAX_LATEST_KEY_COUNT = 100;
 
+/** A result that the server's index is still extending expires early. A lifetime of 0 is never written to a file. */
+const SEARCH_LIFETIMES_MS: Record<SearchResponse["status"], number> = {
+  loading: 0,
+  partial: 60_000,
+  complete: DEFAULT_LIFETIME_MS,
+  limit_exceeded: DEFAULT_LIFETIME_MS,
+};
+
 /** A resource is addressed by its route and an id, which the comments name. */
 export interface PayloadByRoute {
   /** A normalised series key or key pattern. */
@@ -103,7 +111,7 @@ export async function fetchBatch(client: AxiosInstance, route: Route, ids: Batch
       return wrapResponse(requestKey, (await client.get<DatasetResponse>(`/datasets/${encodeURIComponent(id)}`)).data);
     case "search": {
       const { data } = await client.get<SearchResponse>(`/search?${id}`);
-      return wrapResponse(requestKey, data, data.status === "loading" ? 0 : DEFAULT_LIFETIME_MS);
+      return wrapResponse(requestKey, data, SEARCH_LIFETIMES_MS[data.status]);
     }
   }
 }

@@ -17,3 +17,9 @@ export type LatestResponse = Schemas["LatestResponse"];
 export type DatasetsResponse = Schemas["DatasetsResponse"];
 export type DatasetResponse = Schemas["DatasetResponse"];
 export type SearchResponse = Schemas["SearchResponse"];
+
+export interface DataOrigin {
+  sourceName: string;
+  /** When the ECB last confirmed the oldest part of the data. */
+  fetchedAt: string;
+}

@@ -1,7 +1,7 @@
 import { greatest } from "d3-array";
 import type { LatestSeries } from "../api/types";
 import { EU_COUNTRIES } from "../series/countries";
-import { matchesKeyPattern, normalizeKey } from "../series/keys";
+import { compileKeyPattern, normalizeKey } from "../series/keys";
 import bundledBaskets from "./baskets.json";
 
 export interface BasketItem {
@@ -42,16 +42,14 @@ export function fillCountryPattern(countryPattern: string, areaCodes: string[] =
   return normalizeKey(countryPattern.replace("{area}", areaCodes.join("+")));
 }
 
-const ITEM_KEY_PATTERNS = BASKET_ITEMS.map((item) => ({
-  item,
-  keyPatterns: [...getItemKeys(item), ...(item.countryPattern ? [fillCountryPattern(item.countryPattern)] : [])],
-}));
+const ITEM_MATCHERS = BASKET_ITEMS.map((item) => {
+  const countryKeys = item.countryPattern ? [fillCountryPattern(item.countryPattern)] : [];
+  return { item, matchers: [...getItemKeys(item), ...countryKeys].map(compileKeyPattern) };
+});
 
 /** Finds the item whose key, alternate key or country pattern covers `seriesKey`. */
 export function findBasketItem(seriesKey: string): BasketItem | undefined {
-  return ITEM_KEY_PATTERNS.find(({ keyPatterns }) =>
-    keyPatterns.some((keyPattern) => matchesKeyPattern(seriesKey, keyPattern)),
-  )?.item;
+  return ITEM_MATCHERS.find(({ matchers }) => matchers.some((matcher) => matcher.test(seriesKey)))?.item;
 }
 
 /** Picks the series of `item` with the later period. On a tie, the current composition of the euro area wins. */

@@ -35,7 +35,7 @@ function formatMagnitude(value: number, format: FigureFormat, separator: Decimal
  */
 export function formatFigure(value: number | null, format: FigureFormat, separator: DecimalSeparator): string {
   if (value === null) return formatNumber(value, format.decimals, separator);
-  const sign = getSignSymbol(Math.min(roundToDecimals(value, format.decimals), 0));
+  const sign = getSignSymbol(Math.min(roundToDecimals(value, Math.max(format.decimals, format.unitMultiplier)), 0));
   return sign + formatMagnitude(value, format, separator) + (format.isPercentage ? "%" : "");
 }
 

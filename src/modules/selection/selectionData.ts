@@ -1,13 +1,11 @@
 import type { Observation, Series } from "../api/types";
 import type { DateInterval, IsoDate } from "../series/period";
-import { getDistinguishingLabels, getSelectionTitle } from "../series/titles";
+import { applyTransformation, isApplicable, type LabelledSeries } from "../transformation/transformation";
 import { resolveRange, sliceObservations } from "./range";
-import type { Selection } from "./selection";
+import type { Selection, Transformation } from "./selection";
 
 /** A series after the selection's transformation, with `observations` limited to the selection's range. */
-export interface DisplayedSeries extends Series {
-  /** Tells the series apart from the others of the selection. */
-  label: string;
+export interface DisplayedSeries extends LabelledSeries {
   /** Every observation, whatever the range. */
   history: Observation[];
 }
@@ -15,6 +13,8 @@ export interface DisplayedSeries extends Series {
 /** The one input of the chart, the table, the map and the exports. */
 export interface SelectionData {
   title: string;
+  /** The one that was applied: "level" if the selection's does not suit its series. */
+  transformation: Transformation;
   seriesList: DisplayedSeries[];
   interval: DateInterval;
   today: IsoDate;
@@ -22,16 +22,21 @@ export interface SelectionData {
 
 export function buildSelectionData(
   sourceSeries: Series[],
-  { range }: Pick<Selection, "range" | "transformation">,
+  selection: Pick<Selection, "range" | "transformation">,
   today: IsoDate,
 ): SelectionData {
-  const interval = resolveRange(range, sourceSeries, today);
-  const labels = getDistinguishingLabels(sourceSeries);
-  const seriesList = sourceSeries.map((series, index) => ({
-    ...series,
-    label: labels[index] ?? series.title,
-    history: series.observations,
-    observations: sliceObservations(series, interval),
-  }));
-  return { title: getSelectionTitle(sourceSeries), seriesList, interval, today };
+  const transformation = isApplicable(selection.transformation, sourceSeries) ? selection.transformation : "level";
+  const interval = resolveRange(selection.range, sourceSeries, today);
+  const { title, seriesList } = applyTransformation(transformation, sourceSeries, interval);
+  return {
+    title,
+    transformation,
+    seriesList: seriesList.map((series) => ({
+      ...series,
+      history: series.observations,
+      observations: sliceObservations(series, interval),
+    })),
+    interval,
+    today,
+  };
 }

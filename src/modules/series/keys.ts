@@ -23,11 +23,14 @@ export function isValidKey(key: string): boolean {
   return KEY_SYNTAX.test(key) && countKeyCombinations(key) <= MAX_KEY_COMBINATIONS;
 }
 
+/** `keyPattern` must be valid, so that its codes hold no character with a meaning in a regular expression. */
+export function compileKeyPattern(keyPattern: string): RegExp {
+  const segments = keyPattern
+    .split(".")
+    .map((segment) => (segment === "" ? "\\w+" : `(?:${segment.replaceAll("+", "|")})`));
+  return new RegExp(`^${segments.join("\\.")}$`);
+}
+
 export function matchesKeyPattern(seriesKey: string, keyPattern: string): boolean {
-  const codes = seriesKey.split(".");
-  const segments = keyPattern.split(".");
-  return (
-    codes.length === segments.length &&
-    codes.every((code, index) => segments[index] === "" || segments[index]?.split("+").includes(code))
-  );
+  return compileKeyPattern(keyPattern).test(seriesKey);
 }

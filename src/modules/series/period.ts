@@ -1,5 +1,6 @@
 import type { Duration } from "date-fns";
 import { add } from "date-fns/add";
+import { millisecondsInDay } from "date-fns/constants";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import type { Frequency } from "../api/types";
@@ -33,6 +34,10 @@ export function toIsoDate(date: Date | number): IsoDate {
 
 export function addToDate(date: IsoDate, duration: Duration): IsoDate {
   return toIsoDate(add(parseISO(date), duration));
+}
+
+export function countDaysBetween(start: IsoDate, end: IsoDate): number {
+  return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
 }
 
 function parsePeriodStart(period: string): { frequency: Frequency; start: Date } {

@@ -5,7 +5,7 @@ import type { DecimalSeparator } from "../format/number";
 import { computeChange } from "./change";
 import { hasValue } from "./observations";
 
-/** Describes the last change among `observations`, such as "+0.25 pp on 16 Sep 2026". Null if there is none. */
+/** Describes the last change among `observations`, if any: "Last move +0.25 pp on 16 Sep 2026". */
 export function describeLastMove(
   series: SeriesRef,
   observations: Observation[],
@@ -16,5 +16,5 @@ export function describeLastMove(
   const [before, after] = [values[indexBeforeMove], values[indexBeforeMove + 1]];
   if (!before || !after) return null;
   const { absolute } = computeChange({ latest: after.value, previous: before.value, decimals: series.decimals });
-  return `${formatAbsoluteChange(absolute, series, separator)} on ${formatPeriod(after.period)}`;
+  return `Last move ${formatAbsoluteChange(absolute, series, separator)} on ${formatPeriod(after.period)}`;
 }

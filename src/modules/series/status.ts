@@ -33,3 +33,12 @@ export function getNotableStatusLabel(observation: Observation): string | null {
   const label = getStatusLabel(observation);
   return label === NORMAL_LABEL ? null : label;
 }
+
+/** Returns "revised from 2.1", or null if the value was not revised or the revision is too small to show. */
+export function describeRevision(
+  { value, revisedFrom }: Observation,
+  formatValue: (value: number | null) => string,
+): string | null {
+  if (revisedFrom === undefined || formatValue(revisedFrom) === formatValue(value)) return null;
+  return `revised from ${formatValue(revisedFrom)}`;
+}

@@ -1,3 +1,4 @@
+import { rollup } from "d3-array";
 import type { SeriesRef } from "../api/types";
 import { findBasketItem } from "../baskets/baskets";
 import { joinParts } from "../format/text";
@@ -32,11 +33,17 @@ export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
         series.dimensions.find(({ id }) => id === dimensionId)?.label,
   );
   for (const getPart of [...dimensionGetters, (series: SeriesRef) => series.key]) {
+    const countByLabel = rollup(
+      labels,
+      (group) => group.length,
+      (label) => label,
+    );
+    if (countByLabel.size === labels.length) break;
     const extendedLabels = seriesList.map((series, index) => {
-      const isAmbiguous = labels.some((label, otherIndex) => otherIndex !== index && label === labels[index]);
-      return joinParts(labels[index], isAmbiguous && getPart(series));
+      const label = labels[index] ?? "";
+      return joinParts(label, countByLabel.get(label) !== 1 && getPart(series));
     });
-    if (countDistinct(extendedLabels) > countDistinct(labels)) labels = extendedLabels;
+    if (countDistinct(extendedLabels) > countByLabel.size) labels = extendedLabels;
   }
   return labels;
 }

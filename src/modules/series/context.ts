@@ -1,0 +1,43 @@
+import type { Series } from "../api/types";
+import { formatPeriod } from "../format/date";
+import { roundToDecimals, type DecimalSeparator } from "../format/number";
+import { getProjectionCutoff, hasValue, isProjection } from "./observations";
+import { addToDate, parsePeriod, type IsoDate } from "./period";
+import { describeLastMove } from "./policyRate";
+
+/** A high or a low is notable if it beats this many observations and the values of a whole year. */
+const MIN_BEATEN_COUNT = 4;
+
+function describeExtreme(series: Series, today: IsoDate): string | null {
+  const projectionCutoff = getProjectionCutoff(today);
+  const earlier = series.observations
+    .filter(hasValue)
+    .filter((observation) => !isProjection(observation, projectionCutoff));
+  const latest = earlier.pop();
+  const [first, previous] = [earlier.at(0), earlier.at(-1)];
+  if (!latest || !first || !previous) return null;
+
+  // Comparing rounded values keeps the claim true for a reader who checks it against the table.
+  const latestValue = roundToDecimals(latest.value, series.decimals);
+  const getDirection = (value: number): number => Math.sign(latestValue - roundToDecimals(value, series.decimals));
+  const direction = getDirection(previous.value);
+  const unbeatenIndex = earlier.findLastIndex(({ value }) => getDirection(value) !== direction);
+  const unbeaten = earlier[unbeatenIndex];
+
+  const yearEarlier = addToDate(parsePeriod(latest.period).start, { years: -1 });
+  const beatenCount = earlier.length - 1 - unbeatenIndex;
+  const isNotable = beatenCount >= MIN_BEATEN_COUNT && parsePeriod((unbeaten ?? first).period).start <= yearEarlier;
+  if (direction === 0 || !isNotable) return null;
+
+  const since = unbeaten ? formatPeriod(unbeaten.period) : `the series began in ${first.period.slice(0, 4)}`;
+  return `${direction > 0 ? "Highest" : "Lowest"} since ${since}`;
+}
+
+/** Returns one notable fact about the latest figure of a whole history, or null if there is none. */
+export function describeContext(series: Series, today: IsoDate, separator: DecimalSeparator): string | null {
+  const last = series.observations.at(-1);
+  if (series.isEventSeries && last?.value === null) return `Not applied since ${formatPeriod(last.period)}`;
+  return series.isPolicyRate
+    ? describeLastMove(series, series.observations, separator)
+    : describeExtreme(series, today);
+}
