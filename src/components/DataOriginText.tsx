@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import type { DataOrigin } from "../modules/api/types";
 import { formatShortTimestamp, formatTimestamp } from "../modules/format/date";
 import { useToday } from "../store/hooks";
-import type { DataOrigin } from "../store/resources/useResources";
 import { Text } from "./Text";
 
 interface DataOriginProps {

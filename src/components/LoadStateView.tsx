@@ -37,7 +37,8 @@ function describeFailure(failure: RequestFailure): { icon: IconName; title: stri
   }
 }
 
-function getBanner({ origin, isOffline, isStale, failure, refresh }: LoadState): NoticeProps | null {
+/** Returns the banner above data that may be out of date. */
+function getAgeNotice({ origin, isOffline, isStale, failure, refresh }: LoadState): NoticeProps | null {
   if (!origin) return null;
   const date = formatTimestampDate(origin.fetchedAt);
   if (isOffline) return { icon: "cloud-offline-outline", message: `Offline – showing data from ${date}.` };
@@ -51,29 +52,36 @@ interface LoadStateViewProps {
   state: LoadState;
   /** Replaces the title of every failure that leaves nothing to show. */
   failureTitle?: string;
+  /** For content that is useful without data: a failure is then a banner above it and does not replace it. */
+  keepsContent?: boolean;
   /** Shown until data arrives. Without it, `children` are shown and render their own skeletons. */
   skeleton?: ReactElement;
   children: ReactNode;
 }
 
 /** Renders the loading, offline, error and empty states of a data screen around its content. */
-export function LoadStateView({ state, failureTitle, skeleton, children }: LoadStateViewProps): ReactElement {
+export function LoadStateView({
+  state,
+  failureTitle,
+  keepsContent,
+  skeleton,
+  children,
+}: LoadStateViewProps): ReactElement {
   const { origin, isLoading, failure, refresh } = state;
+  let banner = getAgeNotice(state);
   if (!origin && !isLoading && failure) {
     const { icon, title, message } = describeFailure(failure);
-    return (
-      <ScreenScrollView>
-        <EmptyState
-          icon={icon}
-          title={failureTitle ?? title}
-          message={message}
-          action={{ label: "Retry", onPress: refresh }}
-        />
-      </ScreenScrollView>
-    );
+    const action = { label: "Retry", onPress: refresh };
+    if (!keepsContent) {
+      return (
+        <ScreenScrollView>
+          <EmptyState icon={icon} title={failureTitle ?? title} message={message} action={action} />
+        </ScreenScrollView>
+      );
+    }
+    banner = { icon, message: title, action };
   }
 
-  const banner = getBanner(state);
   return (
     <View aria-busy={!origin && isLoading} style={styles.container}>
       {banner && (

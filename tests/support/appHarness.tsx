@@ -50,3 +50,8 @@ export async function openMenuItem(name: string) {
   await pressControl("button", "Open menu");
   await pressControl("menuitem", name);
 }
+
+export async function openBasketSeries(basketTitle: string, seriesTitle: string) {
+  await pressControl("button", basketTitle);
+  await pressControl("button", seriesTitle);
+}

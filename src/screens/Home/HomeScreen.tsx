@@ -35,7 +35,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen title="Euro area" navigationButton="menu" headerAction={searchButton}>
-      <LoadStateView state={figures}>
+      <LoadStateView state={figures} keepsContent>
         <ScreenScrollView onRefresh={figures.refresh}>
           <SectionTitle title="Latest figures" trailing={<UpdatedTime origin={figures.origin} />} />
           <View style={styles.grid}>

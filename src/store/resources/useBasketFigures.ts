@@ -18,7 +18,7 @@ export function useBasketFigures(items: BasketItem[]): BasketFigures {
   function getFigure(item: BasketItem): BasketFigure {
     const series = pickItemSeries(item, resources.items);
     const reasons = getItemKeys(item).map((key) => resources.getFailure(key)?.reason);
-    if (series || !resources.origin || reasons.includes(undefined)) return { series };
+    if (series || resources.isLoading) return { series };
     if (reasons.includes("offline")) return { failureMessage: "Not available offline" };
     return { failureMessage: reasons.includes("unavailable") ? "Data service unavailable" : "No data at the moment" };
   }

@@ -5,17 +5,12 @@ import { AppState } from "react-native";
 import { shallowEqual } from "react-redux";
 import type { RequestFailure } from "../../modules/api/client";
 import { getRequestKey, type PayloadByRoute, type Route } from "../../modules/api/resources";
+import type { DataOrigin } from "../../modules/api/types";
 import { useAppDispatch, useAppSelector } from "../hooks";
 import { isSuperseded, resolveEntries } from "./entries";
 import { loadResources } from "./thunks";
 
 const STALE_REFETCH_DELAY_MS = 15_000;
-
-export interface DataOrigin {
-  sourceName: string;
-  /** When the ECB last confirmed the oldest part of the data. */
-  fetchedAt: string;
-}
 
 export interface LoadState {
   /** Null while there is no data to show. */

@@ -60,7 +60,7 @@ export function CardFigure({ caption, figure: { series, failureMessage }, isHero
         <View style={styles.period}>
           <Caption>{formatPeriod(latest.period)}</Caption>
           {statusLabel !== null && <Caption>{statusLabel}</Caption>}
-          {lastMove !== null && <Caption>{`Last move ${lastMove}`}</Caption>}
+          {lastMove !== null && <Caption>{lastMove}</Caption>}
         </View>
         <ChangeBadge format={series} latest={latest.value} previous={previous?.value} />
       </View>
