@@ -1,0 +1,83 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ChangeBadge } from "../../../components/ChangeBadge";
+import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
+import { Figure } from "../../../components/Figure";
+import { Text } from "../../../components/Text";
+import type { Observation } from "../../../modules/api/types";
+import type { Readout } from "../../../modules/chart/readout";
+import { formatPeriod } from "../../../modules/format/date";
+import { formatFigure } from "../../../modules/format/figure";
+import type { DecimalSeparator } from "../../../modules/format/number";
+import { joinParts } from "../../../modules/format/text";
+import type { DisplayedSeries } from "../../../modules/selection/selectionData";
+import { describeContext } from "../../../modules/series/context";
+import { findLatestPair } from "../../../modules/series/observations";
+import { describeRevision, getNotableStatusLabel } from "../../../modules/series/status";
+import { useSettings, useToday } from "../../../store/hooks";
+import { SPACING } from "../../../theme/metrics";
+
+interface SeriesHeadlineProps {
+  series: DisplayedSeries;
+  readout: Readout | null;
+  showsPercent: boolean;
+  action: ReactNode;
+}
+
+function describeObservation(observation: Observation, series: DisplayedSeries, separator: DecimalSeparator): string {
+  return joinParts(
+    formatPeriod(observation.period),
+    getNotableStatusLabel(observation),
+    describeRevision(observation, (value) => formatFigure(value, series, separator)),
+  );
+}
+
+/** The latest figure of one series, or the one under the user's finger. */
+export function SeriesHeadline({ series, readout, showsPercent, action }: SeriesHeadlineProps): ReactElement {
+  const today = useToday();
+  const { decimalSeparator } = useSettings();
+  const pair = useMemo(() => findLatestPair(series.history, today), [series, today]);
+  const context = useMemo(
+    () => describeContext({ ...series, observations: series.history }, today, decimalSeparator),
+    [series, today, decimalSeparator],
+  );
+  // A read-out keeps this height, so that the chart does not move under the finger.
+  const [idleHeight, setIdleHeight] = useState<number>();
+  const observation = readout ? readout.observations[0] : pair?.latest;
+
+  return (
+    <View
+      style={readout && { height: idleHeight }}
+      onLayout={({ nativeEvent }) => setIdleHeight(nativeEvent.layout.height)}
+    >
+      <View style={styles.row}>
+        <View style={styles.figures}>
+          <Figure value={observation?.value ?? null} format={series} variant="figureLarge" />
+          {!readout && pair && (
+            <ChangeBadge
+              format={series}
+              latest={pair.latest.value}
+              previous={pair.previous?.value}
+              showsPercent={showsPercent}
+            />
+          )}
+        </View>
+        {action}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {joinParts(
+          series.area?.name,
+          series.baseUnit,
+          observation && describeObservation(observation, series, decimalSeparator),
+        )}
+      </Text>
+      {!readout && context !== null && <Text variant="captionStrong">{context}</Text>}
+      {!readout && pair && <DiscontinuedNote series={series} latestPeriod={pair.latest.period} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: 4 },
+  figures: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, alignItems: "center", columnGap: SPACING.gap },
+});

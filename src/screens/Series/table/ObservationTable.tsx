@@ -1,0 +1,102 @@
+import { FlashList } from "@shopify/flash-list";
+import { max } from "d3-array";
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { Text } from "../../../components/Text";
+import { formatPeriod } from "../../../modules/format/date";
+import { formatNumber } from "../../../modules/format/number";
+import type { DisplayedSeries } from "../../../modules/selection/selectionData";
+import type { TableRow } from "../../../modules/selection/tableRows";
+import { createStylesHook } from "../../../theme/createStylesHook";
+import { MIN_TOUCH_SIZE, SPACING } from "../../../theme/metrics";
+import { HeaderCells, SortButton } from "./HeaderCells";
+import { ValueCells } from "./ValueCells";
+
+const PERIOD_COLUMN_WIDTHS = { A: 80, H: 84, Q: 84, M: 92, D: 112, W: 128 };
+const MIN_VALUE_COLUMN_WIDTH = 84;
+const LONG_LABEL_COLUMN_WIDTH = 124;
+const LONG_LABEL_LENGTH = 16;
+const DIGIT_WIDTH = 9;
+
+interface ObservationTableProps {
+  seriesList: DisplayedSeries[];
+  rows: TableRow[];
+  isNewestFirst: boolean;
+  onSortToggle: () => void;
+}
+
+/** Returns the width at which the longest number fits on one line, at the normal text size. */
+function getValueColumnWidth(seriesList: DisplayedSeries[]): number {
+  const widths = seriesList.map(({ observations, decimals, label }) => {
+    const magnitude = max(observations, ({ value }) => Math.abs(value ?? 0)) ?? 0;
+    const numberWidth = formatNumber(-magnitude, decimals, "dot").length * DIGIT_WIDTH + SPACING.card;
+    const hasLongLabel = seriesList.length > 1 && label.length > LONG_LABEL_LENGTH;
+    return Math.max(numberWidth, hasLongLabel ? LONG_LABEL_COLUMN_WIDTH : MIN_VALUE_COLUMN_WIDTH);
+  });
+  return Math.max(...widths);
+}
+
+/** Scrolls both ways, with the header row and the period column fixed. Fills its parent. */
+export function ObservationTable({
+  seriesList,
+  rows,
+  isNewestFirst,
+  onSortToggle,
+}: ObservationTableProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const valueWidth = useMemo(() => getValueColumnWidth(seriesList), [seriesList]) * fontScale;
+  const periodWidth = Math.max(...seriesList.map(({ frequency }) => PERIOD_COLUMN_WIDTHS[frequency])) * fontScale;
+  // A single series has a second column for its status.
+  const minWidth = periodWidth + Math.max(seriesList.length, 2) * valueWidth;
+
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+  const periodCellStyle = [styles.periodCell, { width: periodWidth }, pinnedStyle];
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      onScroll={handleScroll}
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={[styles.scrollContent, { width: minWidth }]}
+    >
+      <View style={styles.table}>
+        <View style={[styles.row, styles.header]}>
+          <Animated.View style={[periodCellStyle, styles.header]}>
+            <SortButton isNewestFirst={isNewestFirst} onPress={onSortToggle} />
+          </Animated.View>
+          <HeaderCells seriesList={seriesList} />
+        </View>
+        <FlashList
+          // A new order starts at its first row.
+          key={String(isNewestFirst)}
+          data={rows}
+          keyExtractor={(row) => row.period}
+          bounces={false}
+          nestedScrollEnabled
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: row }) => (
+            <View style={styles.row}>
+              <Animated.View style={periodCellStyle}>
+                <Text>{formatPeriod(row.period)}</Text>
+              </Animated.View>
+              <ValueCells seriesList={seriesList} row={row} />
+            </View>
+          )}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrollContent: { flexGrow: 1 },
+  table: { flex: 1 },
+  row: { flexDirection: "row", minHeight: MIN_TOUCH_SIZE, borderBottomWidth: 1, borderBottomColor: colors.border },
+  header: { backgroundColor: colors.surfaceMuted },
+  periodCell: { zIndex: 1, justifyContent: "center", paddingLeft: SPACING.card, backgroundColor: colors.surface },
+}));

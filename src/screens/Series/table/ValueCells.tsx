@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Badge } from "../../../components/Badge";
+import { Text } from "../../../components/Text";
+import type { Observation } from "../../../modules/api/types";
+import { formatNumber } from "../../../modules/format/number";
+import { joinParts } from "../../../modules/format/text";
+import type { DisplayedSeries } from "../../../modules/selection/selectionData";
+import type { TableRow } from "../../../modules/selection/tableRows";
+import { describeRevision, getNotableStatusLabel, getStatusLabel } from "../../../modules/series/status";
+import { useSettings } from "../../../store/hooks";
+import { Cell } from "./Cell";
+
+interface ValueCellProps {
+  series: DisplayedSeries;
+  observation: Observation | null;
+  showsStatus: boolean;
+}
+
+function ValueCell({ series, observation, showsStatus }: ValueCellProps): ReactElement {
+  const { decimalSeparator } = useSettings();
+  const formatValue = (value: number | null): string => formatNumber(value, series.decimals, decimalSeparator);
+  const valueText = formatValue(observation?.value ?? null);
+  const note =
+    observation &&
+    joinParts(showsStatus && getNotableStatusLabel(observation), describeRevision(observation, formatValue));
+  return (
+    <Cell aria-label={joinParts(series.label, valueText, note)}>
+      <Text variant="bodyStrong">{valueText}</Text>
+      {note ? (
+        <Text variant="axis" color="accentText" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </Cell>
+  );
+}
+
+function StatusCell({ observation }: { observation: Observation }): ReactElement {
+  const notableLabel = getNotableStatusLabel(observation);
+  return (
+    <Cell>
+      {notableLabel ? (
+        <Badge label={notableLabel} />
+      ) : (
+        <Text variant="small" color="textMuted">
+          {getStatusLabel(observation)}
+        </Text>
+      )}
+    </Cell>
+  );
+}
+
+interface ValueCellsProps {
+  seriesList: DisplayedSeries[];
+  row: TableRow;
+}
+
+export function ValueCells({ seriesList, row: { observations } }: ValueCellsProps): ReactElement {
+  const isSingle = seriesList.length === 1;
+  return (
+    <>
+      {seriesList.map((series, index) => (
+        <ValueCell key={series.key} series={series} observation={observations[index] ?? null} showsStatus={!isSingle} />
+      ))}
+      {isSingle && observations[0] && <StatusCell observation={observations[0]} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { textAlign: "right" },
+});
