@@ -1,5 +1,5 @@
 import type { Frequency } from "../api/types";
-import { parsePeriod, type IsoDate } from "../series/period";
+import type { IsoDate, ParsedPeriod } from "../series/period";
 
 /** Days since 1970-01-01: the coordinate of the time axis. It is a calendar count, so no time zone shifts it. */
 export type EpochDay = number;
@@ -18,9 +18,8 @@ export function fromEpochDay(day: EpochDay): IsoDate {
 }
 
 /** An observation is drawn at the centre of its period, which keeps 2023 apart from January 2023. */
-export function getPeriodCenter(period: string): EpochDay {
-  const { start, frequency } = parsePeriod(period);
-  return toEpochDay(start) + PERIOD_DAY_COUNTS[frequency] / 2;
+export function getPeriodCenter({ start, frequency }: Omit<ParsedPeriod, "end">): EpochDay {
+  return Math.floor(toEpochDay(start) + PERIOD_DAY_COUNTS[frequency] / 2);
 }
 
 /** Returns the largest distance between two observations that a line still joins. */

@@ -3,21 +3,22 @@ import type { ScaleLinear } from "d3-scale";
 import type { Segment } from "./trace";
 
 /** Returns the ascending indices of the segment's two ends and of each pixel column's minimum and maximum. */
-export function selectColumnExtremes({ days, values }: Segment, xScale: ScaleLinear<number, number>): number[] {
+export function selectColumnExtremes({ days, observations }: Segment, xScale: ScaleLinear<number, number>): number[] {
   const origin = xScale(0);
   const pixelsPerDay = xScale(1) - origin;
-  const pointCount = days.length;
-  const indices = new Set([0]);
+  const lastIndex = days.length - 1;
+  const indices = [0];
 
-  for (let index = 0; index < pointCount;) {
+  let index = 1;
+  while (index < lastIndex) {
     const column = Math.floor(origin + days[index]! * pixelsPerDay);
-    const nextColumnDay = (column + 1 - origin) / pixelsPerDay;
+    const nextColumnDay = Math.ceil((column + 1 - origin) / pixelsPerDay);
     let minIndex = index;
     let maxIndex = index;
-    let minValue = values[index]!;
+    let minValue = observations[index]!.value;
     let maxValue = minValue;
-    for (index++; index < pointCount && days[index]! < nextColumnDay; index++) {
-      const value = values[index]!;
+    for (index++; index < lastIndex && days[index]! < nextColumnDay; index++) {
+      const { value } = observations[index]!;
       if (value < minValue) {
         minValue = value;
         minIndex = index;
@@ -26,12 +27,16 @@ export function selectColumnExtremes({ days, values }: Segment, xScale: ScaleLin
         maxIndex = index;
       }
     }
-    indices.add(Math.min(minIndex, maxIndex)).add(Math.max(minIndex, maxIndex));
+    if (minIndex === maxIndex) indices.push(minIndex);
+    else indices.push(Math.min(minIndex, maxIndex), Math.max(minIndex, maxIndex));
   }
-  return [...indices.add(pointCount - 1)];
+  if (lastIndex > 0) indices.push(lastIndex);
+  return indices;
 }
 
 /** Returns the indices that draw a step line without loss: its two ends and every change. */
-export function selectSteps({ values }: Segment): number[] {
-  return range(values.length).filter((index) => values[index] !== values[index - 1] || index === values.length - 1);
+export function selectSteps({ observations }: Segment): number[] {
+  return range(observations.length).filter(
+    (index) => index === observations.length - 1 || observations[index]?.value !== observations[index - 1]?.value,
+  );
 }

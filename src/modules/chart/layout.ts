@@ -55,6 +55,7 @@ export interface Panel extends PanelFrame {
 export interface ChartLayout {
   width: number;
   fontSize: number;
+  isSingleSeries: boolean;
   hasAxisTitles: boolean;
   xScale: ScaleLinear<number, number>;
   timeTicks: TimeTick[];
@@ -142,6 +143,7 @@ export function layoutChart(
   return {
     width,
     fontSize,
+    isSingleSeries: traces.length === 1,
     hasAxisTitles,
     xScale,
     timeTicks: buildTimeTicks({ xScale, frequency: highestFrequency, chartWidth: width, fontSize }),

@@ -1,6 +1,7 @@
 import { bisector, least } from "d3-array";
 import type { Observation } from "../api/types";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
+import { hasValue } from "../series/observations";
 import { parsePeriod, type IsoDate } from "../series/period";
 import { fromEpochDay, getMaxGapDays, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
 import { getLastDayInForce } from "./eventSeries";
@@ -28,7 +29,7 @@ export function buildReadout({ seriesList, today }: SelectionData, day: EpochDay
   const date = fromEpochDay(day);
   const observations = seriesList.map((series) => findObservationOn(series, date, today));
   const currentPeriods = observations
-    .flatMap((observation) => observation?.period ?? [])
+    .flatMap((observation) => (observation && hasValue(observation) ? observation.period : []))
     .filter((period) => parsePeriod(period).end >= date);
   const shortestPeriod = least(currentPeriods, (period) => PERIOD_DAY_COUNTS[parsePeriod(period).frequency]);
   return { period: shortestPeriod ?? date, observations };

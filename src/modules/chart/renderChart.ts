@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import type { Colors } from "../../theme/colors";
 import { TEXT_STYLES } from "../../theme/typography";
 import type { SelectionData } from "../selection/selectionData";
@@ -27,20 +28,37 @@ interface ChartOptions extends Omit<LayoutOptions, "fontSize"> {
   pickedKeys: string[] | null;
 }
 
-function renderMark(layout: ChartLayout, panel: Panel, { seriesKey, shape, yScale }: Mark, style: ChartStyle): string {
-  const { plotTop: top, plotBottom: bottom } = panel;
-  const baseline = Math.min(Math.max(yScale(0), top), bottom);
-  const isOnlySeries = layout.panels.length === 1 && panel.marks.length === 1;
-  const color = style.colorByKey.get(seriesKey) ?? style.colors.seriesMuted;
+/** Returns the y of zero, or of the plot's edge that is nearest to it. */
+function getBaseline({ plotTop, plotBottom }: Panel, { yScale }: Mark): number {
+  return Math.min(Math.max(yScale(0), plotTop), plotBottom);
+}
 
-  if (shape.kind === "bars") return renderBars(shape, { color, baseline, marksLatest: isOnlySeries });
-  if (!style.colorByKey.has(seriesKey)) {
+/** The fill is opaque and lies under the grid, because iOS drops the transparency of gradients from a PDF. */
+function renderAreaFill(layout: ChartLayout, panel: Panel, { colors, gradientId }: ChartStyle): string {
+  const [mark] = panel.marks;
+  if (!layout.isSingleSeries || mark?.shape.kind !== "line") return "";
+  return renderArea(mark.shape, {
+    gradientId,
+    top: panel.plotTop,
+    bottom: panel.plotBottom,
+    baseline: getBaseline(panel, mark),
+    edgeFill: { color: colors.accentBorder },
+    baselineFill: { color: colors.surface },
+  });
+}
+
+function renderMark(layout: ChartLayout, panel: Panel, mark: Mark, { colors, colorByKey }: ChartStyle): string {
+  const { seriesKey, shape } = mark;
+  const color = colorByKey.get(seriesKey) ?? colors.seriesMuted;
+  if (shape.kind === "bars") {
+    return renderBars(shape, { color, baseline: getBaseline(panel, mark), marksLatest: layout.isSingleSeries });
+  }
+  if (!colorByKey.has(seriesKey)) {
     return renderLine(shape, { color, strokeWidth: STROKE_WIDTHS.muted, marksLatest: false });
   }
-  const isDense = shape.segments.reduce((count, { points }) => count + points.length, 0) > layout.width;
+  const isDense = sum(shape.segments, ({ points }) => points.length) > layout.width;
   const strokeWidth = isDense ? STROKE_WIDTHS.dense : STROKE_WIDTHS.regular;
-  const area = isOnlySeries ? renderArea(shape, { color, gradientId: style.gradientId, top, bottom, baseline }) : "";
-  return area + renderLine(shape, { color, strokeWidth, marksLatest: true });
+  return renderLine(shape, { color, strokeWidth, marksLatest: true });
 }
 
 export function renderPanels(layout: ChartLayout, style: ChartStyle): ChartImage[] {
@@ -48,6 +66,7 @@ export function renderPanels(layout: ChartLayout, style: ChartStyle): ChartImage
   return layout.panels.map((panel) => {
     const marksBackToFront = [...panel.marks.filter((mark) => !isColored(mark)), ...panel.marks.filter(isColored)];
     const svg = renderSvg(layout.width, panel.height, [
+      renderAreaFill(layout, panel, style),
       renderAxes(layout, panel, style),
       ...marksBackToFront.map((mark) => renderMark(layout, panel, mark, style)),
     ]);

@@ -3,7 +3,8 @@ import { renderElement } from "./markup";
 import type { BarsShape, LineShape, Point } from "./shapes";
 
 const PATH_DECIMALS = 1;
-const AREA_OPACITY = 0.26;
+const DOT_RADIUS_RATIO = 1.3;
+const LATEST_DOT_RADIUS_RATIO = 1.75;
 const EARLIER_BAR_OPACITY = 0.62;
 const PROJECTED_BAR_OPACITY = 0.14;
 const MAX_BAR_RADIUS = 3;
@@ -15,14 +16,21 @@ interface LineStyle {
   marksLatest: boolean;
 }
 
-interface AreaStyle {
+interface Fill {
   color: string;
+  opacity?: number;
+}
+
+interface AreaStyle {
   /** Must be unique in the document. */
   gradientId: string;
   top: number;
   bottom: number;
-  /** The y at which the fill ends and has faded out. */
+  /** The y at which the fill ends. */
   baseline: number;
+  /** The fill fades from `edgeFill` at the top and the bottom to `baselineFill`. */
+  edgeFill: Fill;
+  baselineFill: Fill;
 }
 
 interface BarStyle {
@@ -40,33 +48,40 @@ export function renderDot([cx, cy]: Point, radius: number, color: string): strin
   return renderElement("circle", { cx, cy, r: radius, fill: color });
 }
 
-export function renderLine(shape: LineShape, { color, strokeWidth, marksLatest }: LineStyle): string {
+/** Draws the actual or the projected segments of `shape`: the lines as one path, and isolated values as dots. */
+function renderSegments(shape: LineShape, isProjection: boolean, { color, strokeWidth }: LineStyle): string {
   const buildPath = line().curve(getCurve(shape)).digits(PATH_DECIMALS);
-  const stroke = { fill: "none", stroke: color, "stroke-width": strokeWidth };
-  const dotRadius = strokeWidth * 1.3;
-
-  const elements = shape.segments.map(({ points, isProjection }) => {
-    if (points.length > 1) {
-      return renderElement("path", {
-        d: buildPath(points) ?? "",
-        ...stroke,
-        "stroke-linejoin": "round",
-        "stroke-linecap": "round",
-        "stroke-dasharray": isProjection ? `${strokeWidth * 1.5} ${strokeWidth * 2.5}` : undefined,
-      });
-    }
-    const [cx, cy] = points[0]!;
-    return isProjection
-      ? renderElement("circle", { cx, cy, r: dotRadius, ...stroke })
-      : renderDot([cx, cy], dotRadius, color);
+  const segments = shape.segments.filter((segment) => segment.isProjection === isProjection);
+  const stroke = { stroke: color, "stroke-width": strokeWidth };
+  const dots = segments
+    .flatMap(({ points }) => (points.length === 1 ? points : []))
+    .map(([cx, cy]) =>
+      isProjection
+        ? renderElement("circle", { cx, cy, r: strokeWidth * DOT_RADIUS_RATIO, fill: "none", ...stroke })
+        : renderDot([cx, cy], strokeWidth * DOT_RADIUS_RATIO, color),
+    );
+  const path = segments.map(({ points }) => (points.length > 1 ? buildPath(points) : "")).join("");
+  const pathElement = renderElement("path", {
+    d: path,
+    fill: "none",
+    ...stroke,
+    "stroke-linejoin": "round",
+    "stroke-linecap": "round",
+    "stroke-dasharray": isProjection ? `${strokeWidth * 1.5} ${strokeWidth * 2.5}` : undefined,
   });
-
-  const latestPoint = shape.segments.findLast((segment) => !segment.isProjection)?.points.at(-1);
-  if (marksLatest && latestPoint) elements.push(renderDot(latestPoint, strokeWidth * 1.75, color));
-  return elements.join("");
+  return (path === "" ? "" : pathElement) + dots.join("");
 }
 
-export function renderArea(shape: LineShape, { color, gradientId, top, bottom, baseline }: AreaStyle): string {
+export function renderLine(shape: LineShape, style: LineStyle): string {
+  const { color, strokeWidth, marksLatest } = style;
+  const latestPoint = shape.segments.findLast((segment) => !segment.isProjection)?.points.at(-1);
+  const latestDot =
+    marksLatest && latestPoint ? renderDot(latestPoint, strokeWidth * LATEST_DOT_RADIUS_RATIO, color) : "";
+  return renderSegments(shape, false, style) + renderSegments(shape, true, style) + latestDot;
+}
+
+export function renderArea(shape: LineShape, style: AreaStyle): string {
+  const { gradientId, top, bottom, baseline, edgeFill, baselineFill } = style;
   const buildPath = area().curve(getCurve(shape)).y0(baseline).digits(PATH_DECIMALS);
   const path = shape.segments
     .filter(({ points, isProjection }) => points.length > 1 && !isProjection)
@@ -74,14 +89,10 @@ export function renderArea(shape: LineShape, { color, gradientId, top, bottom, b
     .join("");
   if (path === "") return "";
 
-  const maxDistance = Math.max(baseline - top, bottom - baseline);
-  const stops = [...new Set([top, baseline, bottom])].map((y) =>
-    renderElement("stop", {
-      offset: (y - top) / (bottom - top),
-      "stop-color": color,
-      "stop-opacity": (AREA_OPACITY * Math.abs(y - baseline)) / maxDistance + 0.01,
-    }),
-  );
+  const stops = [...new Set([top, baseline, bottom])].map((y) => {
+    const { color, opacity } = y === baseline ? baselineFill : edgeFill;
+    return renderElement("stop", { offset: (y - top) / (bottom - top), "stop-color": color, "stop-opacity": opacity });
+  });
   const gradientAttributes = { id: gradientId, gradientUnits: "userSpaceOnUse", x1: 0, y1: top, x2: 0, y2: bottom };
   const definitions = renderElement("defs", {}, [renderElement("linearGradient", gradientAttributes, stops)]);
   return definitions + renderElement("path", { d: path, fill: `url(#${gradientId})` });

@@ -26,17 +26,18 @@ export interface BarsShape {
 
 export function buildLineShape(trace: Trace, { xScale, yScale }: Scales, isStepped: boolean): LineShape {
   const segments = trace.segments.map((segment) => {
-    const { days, values, isProjection } = segment;
+    const { days, observations, isProjection } = segment;
     const indices = isStepped ? selectSteps(segment) : selectColumnExtremes(segment, xScale);
-    return { isProjection, points: indices.map((index): Point => [xScale(days[index]!), yScale(values[index]!)]) };
+    const points = indices.map((index): Point => [xScale(days[index]!), yScale(observations[index]!.value)]);
+    return { points, isProjection };
   });
   return { kind: "line", isStepped, segments };
 }
 
 export function buildBarsShape(trace: Trace, { xScale, yScale }: Scales, barWidth: number): BarsShape {
   const bars = trace.segments
-    .flatMap(({ days, values, isProjection }) =>
-      days.map((day, index) => ({ x: xScale(day), y: yScale(values[index]!), isProjection })),
+    .flatMap(({ days, observations, isProjection }) =>
+      days.map((day, index) => ({ x: xScale(day), y: yScale(observations[index]!.value), isProjection })),
     )
     // Adjoining segments share a point, which belongs to the earlier one.
     .filter((bar, index, allBars) => bar.x !== allBars[index - 1]?.x);

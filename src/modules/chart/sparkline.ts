@@ -8,6 +8,7 @@ import { buildLineShape } from "./shapes";
 import { buildTrace, type Trace } from "./trace";
 
 const STROKE_WIDTH = 1.6;
+const AREA_OPACITY = 0.26;
 /** Room for the dot on the latest value. */
 const INSET = 3;
 
@@ -39,8 +40,9 @@ export function renderSparkline(series: LatestSeries, options: SparklineOptions)
     yScale: scaleLinear([trace.minValue, trace.maxValue], [height - INSET, INSET]),
   };
   const shape = buildLineShape(trace, scales, series.isPolicyRate);
+  const fills = { edgeFill: { color, opacity: AREA_OPACITY }, baselineFill: { color, opacity: 0 } };
   return renderSvg(width, height, [
-    renderArea(shape, { color, gradientId, top: 0, bottom: height, baseline: height }),
+    renderArea(shape, { ...fills, gradientId, top: 0, bottom: height, baseline: height }),
     renderLine(shape, { color, strokeWidth: STROKE_WIDTH, marksLatest: true }),
   ]);
 }

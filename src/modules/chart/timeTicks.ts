@@ -3,7 +3,7 @@ import type { ScaleLinear } from "d3-scale";
 import type { Frequency } from "../api/types";
 import { formatPeriod } from "../format/date";
 import { parsePeriod } from "../series/period";
-import { fromEpochDay, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
+import { fromEpochDay, getPeriodCenter, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
 import { estimateTextWidth } from "./textWidth";
 
 const DAY_STEPS = [1, 2, 7, 14];
@@ -69,8 +69,7 @@ function formatTickLabel(period: string, periods: string[]): string {
 function buildTicksAtStep(stepDayCount: number, { xScale, frequency, chartWidth, fontSize }: TimeAxis): TimeTick[] {
   const [start = 0, end = 0] = xScale.domain();
   // A tick stands under the first observation of its period.
-  const getTickDay = (period: string): EpochDay =>
-    toEpochDay(parsePeriod(period).start) + PERIOD_DAY_COUNTS[frequency] / 2;
+  const getTickDay = (period: string): EpochDay => getPeriodCenter({ start: parsePeriod(period).start, frequency });
   return listRoundPeriods(stepDayCount, [start, end], frequency)
     .filter((period) => start <= getTickDay(period) && getTickDay(period) <= end)
     .map((period, _, periods) => {

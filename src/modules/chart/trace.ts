@@ -1,12 +1,13 @@
 import type { Observation } from "../api/types";
-import { getProjectionCutoff, isProjection } from "../series/observations";
-import type { IsoDate } from "../series/period";
+import { getProjectionCutoff, isProjection, type ValuedObservation } from "../series/observations";
+import { parsePeriod, type IsoDate } from "../series/period";
 import { getPeriodCenter, type EpochDay } from "./days";
 
-/** An unbroken stretch of a line. Parallel arrays spare long daily histories an object per observation. */
+/** An unbroken stretch of a line. */
 export interface Segment {
+  observations: ValuedObservation[];
+  /** The position of each observation on the time axis. */
   days: EpochDay[];
-  values: number[];
   isProjection: boolean;
 }
 
@@ -24,48 +25,58 @@ interface TraceOptions {
   centerByPeriod: Map<string, EpochDay>;
 }
 
-/** Splits `observations` at nulls, at absent periods, and where projections start or end. */
+interface IndexRange {
+  firstIndex: number;
+  lastIndex: number;
+  isProjection: boolean;
+}
+
+function addPeriod(centerByPeriod: Map<string, EpochDay>, period: string): EpochDay {
+  const day = getPeriodCenter(parsePeriod(period));
+  centerByPeriod.set(period, day);
+  return day;
+}
+
+/**
+ * Splits `observations` at nulls, at absent periods, and where projections start or end.
+ * The loop visits every observation of a chart, so it allocates nothing per observation.
+ */
 export function buildTrace(observations: Observation[], { today, maxGapDays, centerByPeriod }: TraceOptions): Trace {
   const projectionCutoff = getProjectionCutoff(today);
   // Up to this index no period lies in the future, so the loop needs to check only the status.
   const lastActualIndex = observations.findLastIndex((observation) => !isProjection(observation, projectionCutoff));
-  const segments: Segment[] = [];
-  let segment: Segment | null = null;
-  let previousDay = -Infinity;
+  const days = new Array<EpochDay>(observations.length);
+  const ranges: IndexRange[] = [];
+  let range: IndexRange | undefined;
+  let previousDay: EpochDay | null = null;
   let minValue = Infinity;
   let maxValue = -Infinity;
 
   for (let index = 0; index < observations.length; index++) {
     const { period, value, status } = observations[index]!;
     if (value === null) {
-      segment = null;
+      previousDay = null;
       continue;
     }
-    let day = centerByPeriod.get(period);
-    if (day === undefined) {
-      day = getPeriodCenter(period);
-      centerByPeriod.set(period, day);
-    }
-    if (day - previousDay > maxGapDays) segment = null;
+    const day = centerByPeriod.get(period) ?? addPeriod(centerByPeriod, period);
+    const isJoined = previousDay !== null && day - previousDay <= maxGapDays;
     const isProjected = index > lastActualIndex || status === "F";
-    if (segment === null || segment.isProjection !== isProjected) {
-      segment = startSegment(segment, isProjected);
-      segments.push(segment);
+    if (!isJoined || range?.isProjection !== isProjected) {
+      range = { firstIndex: isJoined ? index - 1 : index, lastIndex: index, isProjection: isProjected };
+      ranges.push(range);
     }
-    segment.days.push(day);
-    segment.values.push(value);
-    previousDay = day;
+    range.lastIndex = index;
+    days[index] = previousDay = day;
     if (value < minValue) minValue = value;
     if (value > maxValue) maxValue = value;
   }
-  return { segments, minValue, maxValue };
+  return { segments: sliceSegments(observations, days, ranges), minValue, maxValue };
 }
 
-/** The new segment starts at the last point of `adjoiningSegment`, if there is one. */
-function startSegment(adjoiningSegment: Segment | null, isProjected: boolean): Segment {
-  return {
-    days: adjoiningSegment?.days.slice(-1) ?? [],
-    values: adjoiningSegment?.values.slice(-1) ?? [],
-    isProjection: isProjected,
-  };
+function sliceSegments(observations: Observation[], days: EpochDay[], ranges: IndexRange[]): Segment[] {
+  return ranges.map((range) => ({
+    observations: observations.slice(range.firstIndex, range.lastIndex + 1) as ValuedObservation[],
+    days: days.slice(range.firstIndex, range.lastIndex + 1),
+    isProjection: range.isProjection,
+  }));
 }

@@ -1,0 +1,42 @@
+import { greatest } from "d3-array";
+import type { Observation } from "../api/types";
+import { formatPeriod } from "../format/date";
+import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
+import { findLatestPair } from "../series/observations";
+import { parsePeriod } from "../series/period";
+import type { Readout } from "./readout";
+
+export interface LegendEntry {
+  series: DisplayedSeries;
+  observation: Observation | null;
+  /** Null if all series have the same unit. */
+  ownUnit: string | null;
+  /** The formatted period of `observation`, or null if it is the period of the whole legend. */
+  ownPeriod: string | null;
+}
+
+/** Returns each series' latest value in the range, under the newest of their periods. Null if none has a value. */
+export function buildLatestReadout({ seriesList, today }: SelectionData): Readout | null {
+  const observations = seriesList.map((series) => findLatestPair(series.observations, today)?.latest ?? null);
+  const periods = observations.flatMap((observation) => observation?.period ?? []);
+  const newestPeriod = greatest(periods, (period) => parsePeriod(period).end);
+  return newestPeriod ? { period: newestPeriod, observations } : null;
+}
+
+/** The period of an event series is the day from which its value applies. */
+export function describePeriod(series: DisplayedSeries, { period }: Observation): string {
+  return series.isEventSeries ? `from ${formatPeriod(period)}` : formatPeriod(period);
+}
+
+export function buildLegendEntries({ seriesList }: SelectionData, readout: Readout | null): LegendEntry[] {
+  const hasMixedUnits = seriesList.some((series) => series.baseUnit !== seriesList[0]?.baseUnit);
+  return seriesList.map((series, index) => {
+    const observation = readout?.observations[index] ?? null;
+    return {
+      series,
+      observation,
+      ownUnit: hasMixedUnits ? series.baseUnit : null,
+      ownPeriod: observation && observation.period !== readout?.period ? describePeriod(series, observation) : null,
+    };
+  });
+}

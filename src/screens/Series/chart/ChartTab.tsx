@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Card } from "../../../components/Card";
+import { IconButton } from "../../../components/IconButton";
+import { Text } from "../../../components/Text";
+import type { Readout } from "../../../modules/chart/readout";
+import { canPickSeries } from "../../../modules/chart/seriesColors";
+import { describeRange } from "../../../modules/selection/range";
+import { SPACING } from "../../../theme/metrics";
+import { useLayoutClass } from "../../../theme/useLayoutClass";
+import { RangePicker } from "../range/RangePicker";
+import type { SelectionProps } from "../types";
+import { Chart } from "./Chart";
+import { ClearReadoutButton } from "./ClearReadoutButton";
+import { CompactLegend } from "./CompactLegend";
+import { LegendCard, type LegendActions } from "./LegendCard";
+import { LowHighCard } from "./LowHighCard";
+import { useLegend } from "./useLegend";
+
+const WINDOW_HEIGHT_RATIO = 0.3;
+const MIN_CHART_HEIGHT = 190;
+
+interface ChartTabProps extends SelectionProps, LegendActions {
+  readout: Readout | null;
+  /** Must keep its identity between renders. */
+  onReadoutChange: (readout: Readout | null) => void;
+  /** Shown at the top left of the chart's card. */
+  toolbar: ReactNode;
+  onOpenFullScreen: () => void;
+}
+
+export function ChartTab({
+  selection,
+  data,
+  onChange,
+  readout,
+  onReadoutChange,
+  toolbar,
+  onOpenFullScreen,
+  ...legendActions
+}: ChartTabProps): ReactElement {
+  const height = Math.max(Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO), MIN_CHART_HEIGHT);
+  const legendColumnCount = useLayoutClass() === "regular" ? 3 : 2;
+  const legend = useLegend(data, legendActions.pickedKeys, readout);
+  const onlyEntry = legend.entries.length === 1 ? legend.entries[0] : undefined;
+
+  return (
+    <>
+      <Card>
+        <View style={styles.toolbar}>
+          {toolbar}
+          <Text variant="small" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.range}>
+            {!readout && typeof selection.range !== "string" && describeRange(selection.range)}
+          </Text>
+          {readout && <ClearReadoutButton period={readout.period} onPress={() => onReadoutChange(null)} />}
+          <IconButton
+            icon="expand-outline"
+            size={19}
+            color="textMuted"
+            label="Full screen"
+            onPress={onOpenFullScreen}
+          />
+        </View>
+        <View style={styles.chart}>
+          <Chart
+            data={data}
+            legend={legend}
+            height={height}
+            hasReadout={readout !== null}
+            onReadoutChange={onReadoutChange}
+          />
+          {canPickSeries(data) && <CompactLegend legend={legend} columnCount={legendColumnCount} />}
+        </View>
+        <View style={styles.rangePicker}>
+          <RangePicker selection={selection} data={data} onChange={onChange} />
+        </View>
+      </Card>
+      {onlyEntry ? <LowHighCard entry={onlyEntry} /> : <LegendCard data={data} legend={legend} {...legendActions} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.card },
+  range: { flex: 1, paddingLeft: SPACING.gap, textAlign: "right" },
+  chart: { gap: 2, paddingHorizontal: 12 },
+  rangePicker: { padding: 8 },
+});

@@ -1,0 +1,85 @@
+import { StatusBar } from "expo-status-bar";
+import { useState, type ReactElement } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { IconButton } from "../../../components/IconButton";
+import { Text } from "../../../components/Text";
+import { useMeasuredSize } from "../../../components/useMeasuredSize";
+import type { DataOrigin } from "../../../modules/api/types";
+import type { Readout } from "../../../modules/chart/readout";
+import { formatTimestamp } from "../../../modules/format/date";
+import { createStylesHook } from "../../../theme/createStylesHook";
+import { SPACING } from "../../../theme/metrics";
+import { RangePicker } from "../range/RangePicker";
+import type { SelectionProps } from "../types";
+import { Chart } from "./Chart";
+import { ClearReadoutButton } from "./ClearReadoutButton";
+import { CompactLegend } from "./CompactLegend";
+import { FullScreenHeadline } from "./FullScreenHeadline";
+import { useLandscapeMode } from "./useLandscapeMode";
+import { useLegend } from "./useLegend";
+
+const MIN_CHART_HEIGHT = 140;
+const MIN_LEGEND_COLUMN_WIDTH = 110;
+
+interface FullScreenChartProps extends SelectionProps {
+  pickedKeys: string[] | null;
+  origin: DataOrigin;
+  onClose: () => void;
+}
+
+export function FullScreenChart({
+  pickedKeys,
+  origin,
+  onClose,
+  ...selectionProps
+}: FullScreenChartProps): ReactElement {
+  const { data } = selectionProps;
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const [chartArea, onChartAreaLayout] = useMeasuredSize();
+  const [readout, setReadout] = useState<Readout | null>(null);
+  const legend = useLegend(data, pickedKeys, readout);
+  const maxColumnCount = Math.floor(width / (MIN_LEGEND_COLUMN_WIDTH * Math.min(fontScale, 2)));
+  useLandscapeMode(onClose);
+
+  return (
+    <SafeAreaView onAccessibilityEscape={onClose} style={styles.screen}>
+      <StatusBar hidden />
+      <View style={styles.header}>
+        <FullScreenHeadline data={data} legend={legend} />
+        {readout && <ClearReadoutButton period={readout.period} onPress={() => setReadout(null)} />}
+        <IconButton icon="contract-outline" size={22} label="Close full screen" onPress={onClose} />
+      </View>
+      {legend.entries.length > 1 && (
+        <CompactLegend legend={legend} columnCount={Math.min(legend.coloredEntries.length, maxColumnCount)} />
+      )}
+      <ScrollView onLayout={onChartAreaLayout} alwaysBounceVertical={false} style={styles.chartArea}>
+        <Chart
+          data={data}
+          legend={legend}
+          height={Math.max(chartArea.height, MIN_CHART_HEIGHT)}
+          hasReadout={readout !== null}
+          onReadoutChange={setReadout}
+        />
+      </ScrollView>
+      <View style={styles.footer}>
+        <View style={styles.rangePicker}>
+          <RangePicker {...selectionProps} />
+        </View>
+        <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.source}>
+          {`Source: ${origin.sourceName}\nFetched ${formatTimestamp(origin.fetchedAt)}`}
+        </Text>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, gap: 4, paddingHorizontal: SPACING.screen, paddingVertical: 8, backgroundColor: colors.surface },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, marginRight: -SPACING.gap },
+  chartArea: { flex: 1 },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.screen, rowGap: 6 },
+  rangePicker: { flexGrow: 1, flexBasis: 280 },
+  source: { flexGrow: 1, flexBasis: 220, textAlign: "right" },
+}));
