@@ -11,7 +11,7 @@ router = APIRouter(tags=["health"])
 
 
 class HealthResponse(ApiModel):
-    status: Literal["ok"] = "ok"
+    status: Literal["ok"]
 
 
 @router.get("/health", responses={503: ERROR_RESPONSES[503]})
@@ -19,4 +19,4 @@ async def get_health(context: ContextDependency) -> HealthResponse:
     """Answer 200 when the database answers."""
     async with context.create_session() as session:
         await session.exec(select(1))
-    return HealthResponse()
+    return HealthResponse(status="ok")
