@@ -1,6 +1,6 @@
 """Background jobs. Each one runs at start, then at its interval."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable, Coroutine
 from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -9,11 +9,18 @@ from eurogauge.context import AppContext
 from eurogauge.search.indexing_job import refresh_index
 from eurogauge.series.jobs import expire_histories, prefetch_baskets
 
-JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
+Job = Callable[[AppContext], Coroutine[None, None, None]]
+
+JOB_INTERVALS: dict[Job, timedelta] = {
     prefetch_baskets: timedelta(hours=1),
     expire_histories: timedelta(days=1),
     refresh_index: timedelta(minutes=15),
 }
+
+
+async def start_job(context: AppContext, job: Job) -> None:
+    """As a shared task, a job never overlaps itself and is cancelled before the database is closed."""
+    context.tasks.start_task(job.__name__, lambda: job(context))
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
@@ -21,6 +28,10 @@ def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, interval in JOB_INTERVALS.items():
         scheduler.add_job(
-            job, "interval", args=[context], seconds=interval.total_seconds(), next_run_time=datetime.now(UTC)
+            start_job,
+            "interval",
+            args=[context, job],
+            seconds=interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
         )
     return scheduler

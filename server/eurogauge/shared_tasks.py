@@ -3,7 +3,7 @@ import logging
 from collections.abc import Callable, Coroutine
 from typing import Any
 
-from eurogauge.errors import EurogaugeError
+from eurogauge.errors import EurogaugeError, NoDataError
 
 logger = logging.getLogger(__name__)
 
@@ -32,7 +32,9 @@ class SharedTasks:
     def _remove_task(self, task: asyncio.Task[None]) -> None:
         del self._tasks[task.get_name()]
         error = None if task.cancelled() else task.exception()
-        if isinstance(error, EurogaugeError):
+        if isinstance(error, NoDataError):
+            logger.info("Task %r found no data", task.get_name())
+        elif isinstance(error, EurogaugeError):
             logger.warning("Task %r failed: %s", task.get_name(), error)
         elif error:
             logger.error("Task %r failed", task.get_name(), exc_info=error)

@@ -1,4 +1,4 @@
-from eurogauge.datasets.names import SUCCESSOR_DATASET_IDS
+from eurogauge.datasets.names import SUCCESSOR_DATASET_IDS, get_dimension_name
 from eurogauge.ecb.data_parser import LabelledCode, ParsedSeries
 from eurogauge.featured import is_featured
 from eurogauge.keys import parse_key_pattern
@@ -29,7 +29,7 @@ def build_dimension(dimension_id: str, value: LabelledCode) -> SeriesDimension:
     is_geography = is_geography_dimension(dimension_id)
     return SeriesDimension(
         id=dimension_id,
-        name=value.component_name,
+        name=get_dimension_name(dimension_id, value.component_name),
         code=value.code,
         label=get_area_name(value.code, value.label) if is_geography else value.label,
         is_geography=is_geography,

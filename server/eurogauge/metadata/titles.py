@@ -2,11 +2,13 @@ import re
 
 from eurogauge.ecb.data_parser import ParsedSeries
 
-# In order of preference. STO is the dimension that names a national accounts item.
-TITLE_COMPONENT_IDS = ("TITLE", "EXT_TITLE", "TITLE_COMPL", "COMMENT_TS", "STO")
+# In order of preference.
+TITLE_ATTRIBUTE_IDS = ("TITLE", "EXT_TITLE", "TITLE_COMPL", "COMMENT_TS")
+# National accounts have up to 18 dimensions, of which these name what is measured.
+NATIONAL_ACCOUNTS_ITEM_IDS = ("INSTR_ASSET", "STO")
 # These omit the industry or the trade direction, which TITLE_COMPL ("<area> - <indicator> - <unit>") has.
 # Other RTD series keep their TITLE, because their TITLE_COMPL can describe an earlier definition.
-AMBIGUOUS_RTD_TITLE_REGEX = re.compile(r"( - .*adjusted|\(Community concept\))$")
+AMBIGUOUS_RTD_TITLE_REGEX = re.compile(r"( - .*adjusted|domestic sales|\(Community concept\))$")
 NOT_APPLICABLE_CODE = "_Z"
 
 SHORTER_PHRASES = {
@@ -19,19 +21,19 @@ SHORTER_PHRASES = {
 }
 
 
+def join_dimension_labels(series: ParsedSeries) -> str:
+    _frequency_id, *other_ids = series.dimensions
+    item_ids = [name for name in NATIONAL_ACCOUNTS_ITEM_IDS if name in series.dimensions]
+    values = (series.dimensions[name] for name in item_ids or other_ids)
+    return ", ".join(value.label for value in values if value.code != NOT_APPLICABLE_CODE)
+
+
 def select_source_title(series: ParsedSeries) -> str:
-    complement = series.get_code("TITLE_COMPL")
-    if (
-        series.dataset_id == "RTD"
-        and complement
-        and AMBIGUOUS_RTD_TITLE_REGEX.search(series.get_code("TITLE"))
-    ):
+    title, complement = series.get_code("TITLE"), series.get_code("TITLE_COMPL")
+    if series.dataset_id == "RTD" and complement and (not title or AMBIGUOUS_RTD_TITLE_REGEX.search(title)):
         return complement.rsplit(" - ", 1)[0]
-    for component in map(series.get_component, TITLE_COMPONENT_IDS):
-        if component and component.label.strip():
-            return component.label
-    _frequency, *dimensions = series.dimensions.values()
-    return ", ".join(dimension.label for dimension in dimensions if dimension.code != NOT_APPLICABLE_CODE)
+    titles = (series.get_code(attribute_id).strip() for attribute_id in TITLE_ATTRIBUTE_IDS)
+    return next(filter(None, titles), None) or join_dimension_labels(series)
 
 
 def remove_area_label(title: str, area_label: str) -> str:

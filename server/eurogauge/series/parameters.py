@@ -4,6 +4,7 @@ from datetime import date
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from eurogauge.datasets.store import select_dimension_counts
 from eurogauge.errors import InvalidInputError
 from eurogauge.featured import FEATURED_ENTRIES
 from eurogauge.keys import KeyPattern, parse_key_pattern
@@ -39,7 +40,8 @@ def parse_series_keys(text: str) -> list[KeyPattern]:
 
 async def check_segment_counts(session: AsyncSession, patterns: list[KeyPattern]) -> None:
     """For a dataset that is not featured and has no stored structure, the ECB makes this check."""
-    dimension_counts = FEATURED_DIMENSION_COUNTS
+    stored_counts = await select_dimension_counts(session, {pattern.dataset_id for pattern in patterns})
+    dimension_counts = FEATURED_DIMENSION_COUNTS | stored_counts
     for pattern in patterns:
         if pattern.dataset_id in dimension_counts:
             pattern.check_segment_count(dimension_counts[pattern.dataset_id])

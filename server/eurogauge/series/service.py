@@ -3,12 +3,15 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from eurogauge.context import AppContext
 from eurogauge.datasets.names import get_dataset_name
 from eurogauge.errors import NoDataError, UnavailableError
 from eurogauge.featured import is_featured
 from eurogauge.keys import KeyPattern
 from eurogauge.periods import DateRange
+from eurogauge.search.index import select_published_keys
 from eurogauge.series import repository
 from eurogauge.series.history import slice_history, summarize_history
 from eurogauge.series.models import StoredSeries
@@ -29,6 +32,14 @@ class LoadedSeries:
     row: StoredSeries
 
 
+async def find_published_keys(session: AsyncSession, keys: list[str]) -> set[str]:
+    """A featured series is published even before the search index holds it."""
+    featured_keys = set(filter(is_featured, keys))
+    if featured_keys.issuperset(keys):
+        return featured_keys
+    return featured_keys | await select_published_keys(session, keys)
+
+
 async def load_resolved_series(
     context: AppContext, resolutions: list[Resolution], *, include_history: bool
 ) -> list[LoadedSeries]:
@@ -37,9 +48,9 @@ async def load_resolved_series(
     fresh_keys = {
         key for resolution in resolutions if not resolution.is_stale for key in resolution.series_keys
     }
-    published_keys = set(filter(is_featured, keys))
     async with context.create_session() as session:
         rows = await repository.select_series(session, keys, include_history=include_history)
+        published_keys = await find_published_keys(session, keys)
 
     def build_ref(row: StoredSeries) -> FetchedSeriesRef:
         fields = row.series_ref | {"published": row.key in published_keys}

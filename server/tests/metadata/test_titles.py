@@ -1,6 +1,7 @@
 import pytest
 
 from eurogauge.metadata.areas import get_area_name
+from tests.data_messages import DIMENSION_IDS
 from tests.metadata.builders import describe_series
 
 CZECH_PRICES = "HICP.M.CZ.N.000000.4D0.INX"
@@ -25,6 +26,12 @@ def test_title_falls_back_on_the_dimension_labels():
     series = describe_series("XYZ.M.A._Z.B", {"A": "Loans", "_Z": "Not applicable", "B": "Households"})
 
     assert series.title == "Loans, Households"
+
+
+def test_title_of_national_accounts_falls_back_on_the_item_dimensions(monkeypatch):
+    monkeypatch.setitem(DIMENSION_IDS, "GFS", "FREQ ADJUSTMENT STO INSTR_ASSET")
+
+    assert describe_series("GFS.A.N.LE.GD", {"LE": "Stocks", "GD": "Debt"}).title == "Debt, Stocks"
 
 
 @pytest.mark.parametrize(

@@ -1,9 +1,9 @@
-from datetime import timedelta
+from functools import partial
 
-import psycopg
 import pytest
 
 from tests.data_messages import StubEcb
+from tests.series.helpers import backdate_stored_rows
 
 
 @pytest.fixture
@@ -24,16 +24,4 @@ async def server(start_server, ecb):
 
 @pytest.fixture
 def backdate_rows(database_url):
-    """A function that moves every stored fetch and request time into the past."""
-
-    def subtract_interval(**interval):
-        with psycopg.connect(database_url) as connection:
-            age = {"age": timedelta(**interval)}
-            connection.execute("UPDATE stored_series SET fetched_at = fetched_at - %(age)s", age)
-            connection.execute(
-                "UPDATE stored_pattern SET fetched_at = fetched_at - %(age)s, "
-                "requested_at = requested_at - %(age)s",
-                age,
-            )
-
-    return subtract_interval
+    return partial(backdate_stored_rows, database_url)

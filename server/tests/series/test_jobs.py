@@ -2,7 +2,7 @@ import httpx
 
 from eurogauge.series.jobs import expire_histories, list_basket_patterns, prefetch_baskets
 from eurogauge.series.repository import select_series
-from tests.series.api import GBP, GBP_AND_USD, USD, get_latest, get_series, read_keys
+from tests.series.helpers import GBP, GBP_AND_USD, USD, get_latest, get_series, read_keys
 
 
 async def list_keys_after_expiry(server):

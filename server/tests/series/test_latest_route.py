@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import httpx
 
-from tests.series.api import (
+from tests.series.helpers import (
     ABSENT_KEY,
     GBP,
     GBP_AND_USD,

@@ -6,7 +6,7 @@ import pytest
 
 from eurogauge.database import POOL_SIZE
 from tests.data_messages import StubEcb, build_data_message
-from tests.series.api import (
+from tests.series.helpers import (
     ABSENT_KEY,
     GBP,
     GBP_AND_USD,

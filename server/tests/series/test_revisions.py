@@ -1,7 +1,7 @@
 import pytest
 
 from eurogauge.series.revisions import mark_revisions
-from tests.series.api import INFLATION, get_latest, get_series, read_only_series
+from tests.series.helpers import INFLATION, get_latest, get_series, read_only_series
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,7 @@ from unittest.mock import ANY
 
 import pytest
 
-from tests.series.api import (
+from tests.series.helpers import (
     ABSENT_KEY,
     GBP,
     GBP_AND_USD,

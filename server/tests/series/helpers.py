@@ -1,3 +1,7 @@
+from datetime import timedelta
+
+import psycopg
+
 USD = "EXR.D.USD.EUR.SP00.A"
 GBP = "EXR.D.GBP.EUR.SP00.A"
 GBP_AND_USD = "EXR.D.GBP+USD.EUR.SP00.A"
@@ -24,3 +28,15 @@ def read_only_series(response):
 
 def read_values(response):
     return [observation["value"] for observation in read_only_series(response)["observations"]]
+
+
+def backdate_stored_rows(database_url, **interval):
+    """Move every stored fetch and request time into the past."""
+    parameters = {"age": timedelta(**interval)}
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        connection.execute("UPDATE stored_series SET fetched_at = fetched_at - %(age)s", parameters)
+        connection.execute(
+            "UPDATE stored_pattern "
+            "SET fetched_at = fetched_at - %(age)s, requested_at = requested_at - %(age)s",
+            parameters,
+        )
