@@ -4,14 +4,22 @@ import { version } from "./package.json";
 const APPLICATION_ID = "eu.eurogauge.app";
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
+const ANDROID_DATE_PICKER_COLORS = {
+  colorAccent: { light: "#B04C00", dark: "#FF9D42" },
+  textColorPrimary: { light: "#0F1419", dark: "#F4F5F6" },
+  textColorPrimaryInverse: { light: "#FFFFFF", dark: "#0F1419" },
+  textColorSecondary: { light: "#63676D", dark: "#9AA1A9" },
+  textColorSecondaryInverse: { light: "#FFF0E0", dark: "#38291B" },
+  windowBackground: { light: "#FFFFFF", dark: "#1A1F25" },
+};
+
 const config: ExpoConfig = {
   name: "Eurogauge",
   slug: "eurogauge",
   scheme: "eurogauge",
   version,
   platforms: ["ios", "android"],
-  // The app locks the orientation itself, so that the full-screen chart can rotate.
-  orientation: "default",
+  orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   ios: {
@@ -44,7 +52,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: "#0F1419" },
       },
     ],
-    ["expo-screen-orientation", { initialOrientation: "PORTRAIT_UP" }],
+    ["@react-native-community/datetimepicker", { android: { datePicker: ANDROID_DATE_PICKER_COLORS } }],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
   extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },

@@ -45,6 +45,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     },
     openLink: (url) => linkListeners.forEach((listener) => listener(url)),
     playSelectionHaptic: () => {},
+    setNativeAppearance: () => {},
     lockOrientation: async () => {},
     ...overrides,
   };

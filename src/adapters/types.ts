@@ -45,5 +45,7 @@ export interface Adapters {
   /** Calls `listener` with the URL that started the app and each later one. Returns the function that unsubscribes. */
   subscribeToLinks: (listener: (url: string) => void) => () => void;
   playSelectionHaptic: () => void;
+  /** Sets the appearance of native views, such as the keyboard and the date picker. */
+  setNativeAppearance: (appearance: "system" | "light" | "dark") => void;
   lockOrientation: (orientation: "portrait" | "landscape") => Promise<void>;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { createStylesHook } from "../theme/createStylesHook";
 import { MIN_TOUCH_SIZE, RADII } from "../theme/metrics";
+import { useLayoutClass } from "../theme/useLayoutClass";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasEqualWidths = useLayoutClass() === "regular";
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasEqualWidths && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text variant="captionStrong" color={isSelected ? "accentText" : "textMuted"}>
@@ -48,11 +50,12 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADII.tab, backgroundColor: colors.surfaceMuted },
   target: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  equalTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderRadius: RADII.tile,
   },
   selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },

@@ -55,3 +55,8 @@ export async function openBasketSeries(basketTitle: string, seriesTitle: string)
   await pressControl("button", basketTitle);
   await pressControl("button", seriesTitle);
 }
+
+export async function enterText(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

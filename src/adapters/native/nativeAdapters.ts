@@ -4,6 +4,7 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { selectionAsync } from "expo-haptics";
 import { lockAsync, OrientationLock } from "expo-screen-orientation";
+import { Appearance } from "react-native";
 import type { Adapters } from "../types";
 import { nativeCacheFiles } from "./cacheFiles";
 import { nativeExports } from "./exports";
@@ -27,6 +28,7 @@ export const nativeAdapters: Adapters = {
   },
   subscribeToLinks,
   playSelectionHaptic: () => void selectionAsync(),
+  setNativeAppearance: (appearance) => Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
   lockOrientation: (orientation) =>
     lockAsync(orientation === "landscape" ? OrientationLock.LANDSCAPE : OrientationLock.PORTRAIT_UP),
 };

@@ -34,3 +34,8 @@ export function compileKeyPattern(keyPattern: string): RegExp {
 export function matchesKeyPattern(seriesKey: string, keyPattern: string): boolean {
   return compileKeyPattern(keyPattern).test(seriesKey);
 }
+
+/** Returns the entries of `keyPatterns` that match no series of `seriesList`. */
+export function findUnresolvedKeys(seriesList: { key: string }[], keyPatterns: string[]): string[] {
+  return keyPatterns.filter((keyPattern) => !seriesList.some(({ key }) => matchesKeyPattern(key, keyPattern)));
+}

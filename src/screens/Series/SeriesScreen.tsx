@@ -106,7 +106,7 @@ export function SeriesScreen({ route: { params } }: StackScreenProps<"Series">):
         onClose={() => setIsCompareOpen(false)}
         seriesKeys={seriesKeys}
         seriesList={sourceSeries}
-        onSeriesKeysChange={(changedKeys: string[]) => onChange({ seriesKeys: changedKeys })}
+        onSeriesKeysChange={(changedKeys) => onChange({ seriesKeys: changedKeys })}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { Series } from "../../modules/api/types";
 import { getMapUnavailableReason } from "../../modules/map/availability";
 import type { Selection } from "../../modules/selection/selection";
 import { buildSelectionData, type SelectionData } from "../../modules/selection/selectionData";
-import { matchesKeyPattern } from "../../modules/series/keys";
+import { findUnresolvedKeys } from "../../modules/series/keys";
 import { useToday } from "../../store/hooks";
 import { useResources, type Resources } from "../../store/resources/useResources";
 
@@ -20,7 +20,7 @@ export function useLoadedSelection({ seriesKeys, range, transformation }: Select
   const today = useToday();
   const resources = useResources("series", seriesKeys);
   const { items, getFailure } = resources;
-  const missingKeys = seriesKeys.filter((keyPattern) => !items.some(({ key }) => matchesKeyPattern(key, keyPattern)));
+  const missingKeys = findUnresolvedKeys(items, seriesKeys);
   const isReady = items.length > 0 && missingKeys.every(getFailure);
   const data = useMemo(
     () => (isReady ? buildSelectionData(items, { range, transformation }, today) : null),

@@ -8,7 +8,6 @@ import { Skeleton } from "../../../components/Skeleton";
 import { Sparkline } from "../../../components/Sparkline";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import type { LatestSeries } from "../../../modules/api/types";
 import type { BasketItem } from "../../../modules/baskets/baskets";
 import { formatPeriod } from "../../../modules/format/date";
 import { joinParts } from "../../../modules/format/text";
@@ -18,7 +17,6 @@ import { SPACING } from "../../../theme/metrics";
 import { useLayoutClass } from "../../../theme/useLayoutClass";
 
 const SPARKLINE_WIDTH = 52;
-const FIGURE_WIDTH = 76;
 
 interface BasketRowProps {
   item: BasketItem;
@@ -27,47 +25,52 @@ interface BasketRowProps {
   onOpen: (seriesKey: string) => void;
 }
 
-function describeLatest({ baseUnit, latest }: LatestSeries): string {
-  return joinParts(baseUnit, formatPeriod(latest.period), getNotableStatusLabel(latest));
+function RowCaption({ series, failureMessage }: BasketFigure): ReactElement {
+  if (!series && !failureMessage) return <Skeleton width={100} height={12} />;
+  return (
+    <>
+      <Text variant="small" color="textMuted">
+        {series?.baseUnit ?? failureMessage}
+      </Text>
+      {series && (
+        <>
+          <Text variant="small" color="textMuted">
+            {joinParts(formatPeriod(series.latest.period), getNotableStatusLabel(series.latest))}
+          </Text>
+          <DiscontinuedNote series={series} latestPeriod={series.latest.period} />
+        </>
+      )}
+    </>
+  );
 }
 
-export function BasketRow({
-  item,
-  figure: { series, failureMessage },
-  showsFlag,
-  onOpen,
-}: BasketRowProps): ReactElement {
-  const isStacked = useLayoutClass() === "stacked";
-  const isLoading = !series && !failureMessage;
+export function BasketRow({ item, figure, showsFlag, onOpen }: BasketRowProps): ReactElement {
+  const layoutClass = useLayoutClass();
+  const { series, failureMessage } = figure;
   return (
     <Touchable onPress={() => onOpen(series?.key ?? item.key)} style={styles.row}>
-      {showsFlag && <Flag areaCode={getFlagCode({ key: item.key, area: null })} size={34} />}
-      <View style={[styles.texts, isStacked && styles.stackedTexts]}>
+      {showsFlag && layoutClass === "regular" && (
+        <Flag areaCode={getFlagCode({ key: item.key, area: null })} size={34} />
+      )}
+      <View style={[styles.texts, layoutClass === "stacked" && styles.stackedTexts]}>
         <Text variant="bodyStrong">{item.title}</Text>
-        {isLoading ? (
-          <Skeleton width={100} height={12} />
-        ) : (
-          <Text variant="small" color="textMuted">
-            {series ? describeLatest(series) : failureMessage}
-          </Text>
-        )}
-        {series && <DiscontinuedNote series={series} latestPeriod={series.latest.period} />}
+        <RowCaption {...figure} />
       </View>
       {series && (
         <>
-          <Sparkline series={series} style={styles.sparkline} />
+          <Sparkline series={series} style={layoutClass === "narrow" ? styles.narrowSparkline : styles.sparkline} />
           <View style={styles.figures}>
             <Figure value={series.latest.value} format={series} variant="bodyStrong" />
             <ChangeBadge format={series} latest={series.latest.value} previous={series.previous?.value} />
           </View>
         </>
       )}
-      {isLoading && (
+      {!series && !failureMessage && (
         <>
           <Skeleton width={SPARKLINE_WIDTH} height={22} />
           <View style={styles.figures}>
             <Skeleton width={56} height={16} />
-            <Skeleton width={FIGURE_WIDTH} height={18} />
+            <Skeleton width={72} height={18} />
           </View>
         </>
       )}
@@ -85,10 +88,11 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: 72,
     paddingHorizontal: SPACING.card,
-    paddingVertical: 12,
+    paddingVertical: SPACING.gap,
   },
-  texts: { flex: 1, gap: 2 },
-  stackedTexts: { minWidth: "80%" },
+  texts: { flex: 1 },
+  stackedTexts: { minWidth: "100%" },
   sparkline: { width: SPARKLINE_WIDTH, height: 28 },
-  figures: { minWidth: FIGURE_WIDTH, alignItems: "flex-end", gap: 3 },
+  narrowSparkline: { width: 36, height: 24 },
+  figures: { minWidth: 84, alignItems: "flex-end", gap: 3 },
 });

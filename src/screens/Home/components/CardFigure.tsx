@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
   placeholder: { minHeight: 72, gap: 6 },
   heroPlaceholder: { minHeight: 100 },
   figureRow: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between", gap: 10 },
-  sparkline: { flex: 1, maxWidth: "50%", height: 30 },
+  // Its height follows its width, so it grows in a card that fills a row.
+  sparkline: { flex: 1, maxWidth: "50%", aspectRatio: 2.4, maxHeight: 56, marginTop: -26 },
   heroSparkline: { flex: 1, maxWidth: "55%", height: 64, marginTop: -16 },
   changeRow: {
     flexDirection: "row",

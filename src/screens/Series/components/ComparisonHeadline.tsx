@@ -1,13 +1,11 @@
-import { greatest } from "d3-array";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "../../../components/Text";
+import { buildLatestReadout } from "../../../modules/chart/legend";
 import type { Readout } from "../../../modules/chart/readout";
 import { formatPeriod } from "../../../modules/format/date";
 import { joinParts } from "../../../modules/format/text";
 import type { SelectionData } from "../../../modules/selection/selectionData";
-import { findLatestPair } from "../../../modules/series/observations";
-import { parsePeriod } from "../../../modules/series/period";
 
 interface ComparisonHeadlineProps {
   data: SelectionData;
@@ -19,12 +17,9 @@ function getCommonValue(values: (string | undefined)[]): string | undefined {
 }
 
 /** The period to which the legend's values belong. */
-export function ComparisonHeadline({ data: { seriesList, today }, readout }: ComparisonHeadlineProps): ReactElement {
-  const newestPeriod = useMemo(() => {
-    const periods = seriesList.flatMap((series) => findLatestPair(series.observations, today)?.latest.period ?? []);
-    return greatest(periods, (period) => parsePeriod(period).end);
-  }, [seriesList, today]);
-  const period = readout?.period ?? newestPeriod;
+export function ComparisonHeadline({ data, readout }: ComparisonHeadlineProps): ReactElement {
+  const { seriesList } = data;
+  const period = (readout ?? buildLatestReadout(data))?.period;
   return (
     <View>
       <Text variant="figureLarge">{period ? formatPeriod(period) : "–"}</Text>

@@ -5,8 +5,8 @@ import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
 import { Figure } from "../../../components/Figure";
 import { Text } from "../../../components/Text";
 import type { Observation } from "../../../modules/api/types";
+import { describePeriod } from "../../../modules/chart/legend";
 import type { Readout } from "../../../modules/chart/readout";
-import { formatPeriod } from "../../../modules/format/date";
 import { formatFigure } from "../../../modules/format/figure";
 import type { DecimalSeparator } from "../../../modules/format/number";
 import { joinParts } from "../../../modules/format/text";
@@ -26,7 +26,7 @@ interface SeriesHeadlineProps {
 
 function describeObservation(observation: Observation, series: DisplayedSeries, separator: DecimalSeparator): string {
   return joinParts(
-    formatPeriod(observation.period),
+    describePeriod(series, observation),
     getNotableStatusLabel(observation),
     describeRevision(observation, (value) => formatFigure(value, series, separator)),
   );

@@ -1,19 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
-import { Icon, type IconName } from "../../../components/Icon";
+import { Icon } from "../../../components/Icon";
+import { SELECTION_VIEWS } from "../../../components/selectionViews";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import type { SelectionView } from "../../../modules/selection/selection";
+import { selectionSchema, type SelectionView } from "../../../modules/selection/selection";
 import { createStylesHook } from "../../../theme/createStylesHook";
 import { MIN_TOUCH_SIZE, RADII } from "../../../theme/metrics";
-
-const TABS: { view: SelectionView; label: string; icon: IconName }[] = [
-  { view: "chart", label: "Chart", icon: "analytics-outline" },
-  { view: "table", label: "Table", icon: "list-outline" },
-  { view: "map", label: "Map", icon: "map-outline" },
-];
 
 interface ViewTabsProps {
   activeView: SelectionView;
@@ -33,7 +28,8 @@ export function ViewTabs({ activeView, onChange, mapUnavailableReason, onOpenByC
 
   return (
     <View role="tablist" style={styles.tabs}>
-      {TABS.map(({ view, label, icon }) => {
+      {selectionSchema.entries.view.options.map((view) => {
+        const { label, icon } = SELECTION_VIEWS[view];
         const isActive = view === activeView;
         // The tab stays pressable, so that it can say why there is no map.
         const isUnavailable = view === "map" && mapUnavailableReason !== null;

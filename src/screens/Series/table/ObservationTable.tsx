@@ -14,7 +14,7 @@ import { HeaderCells, SortButton } from "./HeaderCells";
 import { ValueCells } from "./ValueCells";
 
 const PERIOD_COLUMN_WIDTHS = { A: 80, H: 84, Q: 84, M: 92, D: 112, W: 128 };
-const MIN_VALUE_COLUMN_WIDTH = 84;
+const MIN_VALUE_COLUMN_WIDTH = 98;
 const LONG_LABEL_COLUMN_WIDTH = 124;
 const LONG_LABEL_LENGTH = 16;
 const DIGIT_WIDTH = 9;
