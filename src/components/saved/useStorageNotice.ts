@@ -24,7 +24,7 @@ const PROBLEM_NOTICES: Record<StorageProblem, StorageNotice> = {
   corrupt: {
     icon: "alert-circle-outline",
     message: "Your selections and settings are damaged.",
-    detail: "Changes are not saved until you reset them.",
+    detail: "Reset them to save again. A copy stays on this device.",
   },
   newerVersion: {
     icon: "alert-circle-outline",

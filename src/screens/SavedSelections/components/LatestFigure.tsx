@@ -15,6 +15,7 @@ import { SPACING } from "../../../theme/metrics";
 import { useLayoutClass } from "../../../theme/useLayoutClass";
 import type { FigureState } from "../useSelectionFigures";
 
+const NO_BREAK_SPACE = "\u00A0";
 const SPARKLINE_HEIGHT = 42;
 const SPARKLINE_WIDTHS = { regular: 112, narrow: 72, stacked: "100%" } as const;
 
@@ -49,6 +50,7 @@ export function LatestFigure({ figure, failureReason }: Omit<FigureState, "refre
 
   const { series, label } = figure;
   const { latest, previous } = series;
+  const periodText = formatPeriod(latest.period).replaceAll(" ", NO_BREAK_SPACE);
   return (
     <View>
       <Text variant="smallStrong" color="textMuted">
@@ -61,7 +63,7 @@ export function LatestFigure({ figure, failureReason }: Omit<FigureState, "refre
             <ChangeBadge format={series} latest={latest.value} previous={previous?.value} />
           </View>
           <Text variant="small" color="textMuted">
-            {joinParts(series.baseUnit, formatPeriod(latest.period), getNotableStatusLabel(latest))}
+            {joinParts(series.baseUnit, periodText, getNotableStatusLabel(latest))}
           </Text>
           <DiscontinuedNote series={series} latestPeriod={latest.period} />
         </View>

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SourceNote } from "../../../components/DataOriginText";
 import { LoadStateView } from "../../../components/LoadStateView";
-import { Notice } from "../../../components/Notice";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { useRefreshControl } from "../../../components/useRefreshControl";
 import type { SavedSelection } from "../../../modules/saved/savedSelection";
@@ -19,8 +18,7 @@ interface SelectionListProps {
 export function SelectionList({ records, storageNotices }: SelectionListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sources = useFigureSources(records);
-  const { origin, failure, refresh } = sources;
-  const refreshControl = useRefreshControl(refresh);
+  const refreshControl = useRefreshControl(sources.refresh);
   const listRef = useRef<FlatList<SavedSelection>>(null);
   const focusedIdRef = useRef<string | null>(null);
 
@@ -33,20 +31,12 @@ export function SelectionList({ records, storageNotices }: SelectionListProps): 
   const header = (
     <>
       {storageNotices}
-      {!origin && failure && (
-        <Notice
-          icon="cloud-offline-outline"
-          message={failure.reason === "offline" ? "You are offline" : "Data service unavailable"}
-          action={{ label: "Retry", onPress: refresh }}
-        />
-      )}
       <SectionTitle title={records.length === 1 ? "1 selection" : `${records.length} selections`} />
     </>
   );
 
   return (
-    // The list needs no figures to be of use, so a failure never replaces it.
-    <LoadStateView state={{ ...sources, failure: origin && failure }}>
+    <LoadStateView state={sources} keepsContent>
       <FlatList
         ref={listRef}
         data={records}
@@ -61,7 +51,7 @@ export function SelectionList({ records, storageNotices }: SelectionListProps): 
         )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={<SourceNote origin={origin} />}
+        ListFooterComponent={<SourceNote origin={sources.origin} />}
         refreshControl={refreshControl}
         onLayout={scrollToFocusedName}
         keyboardShouldPersistTaps="handled"
