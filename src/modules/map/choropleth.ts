@@ -11,9 +11,10 @@ import { buildRanking, type RankingRow } from "./ranking";
 
 /** Everything that the map, its legend and its ranking show for one period. */
 export interface Choropleth extends Pick<MapValues, "period" | "periodKind"> {
-  /** Such as "% of GDP · 27 EU countries · latest, Q2 2026". Its unit goes with `formatFigure`. */
+  /** Such as "% of GDP · 27 EU countries · latest, Q2 2026". */
   caption: string;
   format: FigureFormat;
+  baseUnit: string;
   classes: ValueClass[];
   ranking: RankingRow[];
   /** The EU countries that have no value, with or without a series. */
@@ -38,6 +39,7 @@ export function buildChoropleth(data: SelectionData, mapPeriod: string | null): 
     periodKind,
     caption: joinParts(baseUnit, `${countryCount} EU countries`, periodPrefix + formatPeriod(period)),
     format: { decimals, isPercentage, unitMultiplier, currency },
+    baseUnit,
     classes,
     ranking: buildRanking(values, classes, decimals),
     missingCountries: EU_COUNTRIES.filter(({ code }) => !countries.some(({ area }) => area.code === code)),

@@ -14,7 +14,7 @@ type Interval = Pick<ValueClass, "min" | "max">;
 
 export const NO_VALUE_LABEL = "No data";
 
-/** `colorIndex` is null for a country without a value, and for the euro area, which is outside the classes. */
+/** Returns grey for a null `colorIndex`. */
 export function getClassColor(colorIndex: number | null, colors: Colors): string {
   return (colorIndex !== null && colors.mapClasses[colorIndex]) || colors.mapNoData;
 }

@@ -1,5 +1,6 @@
 import { geoPath } from "d3-geo";
 import type { MultiPolygon } from "geojson";
+import { renderElement } from "../chart/markup";
 import type { MapDrawing, MapShape } from "./drawing";
 import { DRAWING_SIZE, PROJECTION } from "./geometry";
 
@@ -17,7 +18,7 @@ export function getPathData(geometry: MultiPolygon): string {
 }
 
 function renderShape({ geometry, fill, stroke, strokeWidth }: MapShape): string {
-  return `<path fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" d="${getPathData(geometry)}"/>`;
+  return renderElement("path", { fill, stroke, "stroke-width": strokeWidth, d: getPathData(geometry) });
 }
 
 /**
@@ -28,11 +29,9 @@ export function renderMapSvg(
   { seaColor, landShapes, overlayShapes }: MapDrawing,
   { width, height }: typeof DRAWING_SIZE,
 ): string {
-  const viewport = `viewBox="${VIEW_BOX}" preserveAspectRatio="xMidYMid slice"`;
-  return [
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" ${viewport} stroke-linejoin="round">`,
-    `<rect width="${DRAWING_SIZE.width}" height="${DRAWING_SIZE.height}" fill="${seaColor}"/>`,
+  const viewport = { width, height, viewBox: VIEW_BOX, preserveAspectRatio: "xMidYMid slice" };
+  return renderElement("svg", { xmlns: "http://www.w3.org/2000/svg", ...viewport, "stroke-linejoin": "round" }, [
+    renderElement("rect", { ...DRAWING_SIZE, fill: seaColor }),
     ...[...landShapes, ...overlayShapes].map(renderShape),
-    "</svg>",
-  ].join("");
+  ]);
 }
