@@ -27,8 +27,8 @@ class Settings(BaseSettings):
     fetch_wait_seconds: PositiveFloat = 12
     revalidation_wait_seconds: PositiveFloat = 2
 
-    # About 25,000 series. A search that needs a larger listing asks for narrower filters.
-    listing_max_bytes: PositiveInt = 10_000_000
+    # A search that needs a larger listing asks for narrower filters.
+    listing_max_series: PositiveInt = 10_000
     listing_wait_seconds: NonNegativeFloat = 1
 
     @field_validator("cors_origins", mode="before")

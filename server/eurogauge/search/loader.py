@@ -13,7 +13,9 @@ from eurogauge.search.rows import IndexRow, parse_index_rows
 from eurogauge.workers import run_parser
 
 # A user cannot narrow a published listing, so its cap is only a safeguard.
-MAX_PUBLISHED_LISTING_BYTES = 64_000_000
+MAX_PUBLISHED_SERIES_COUNT = 100_000
+# Converts a cap on series into one on the download. A series with two long titles takes about this much.
+BYTES_PER_SERIES = 500
 # Index rows take far longer to build, per byte of the message, than observations.
 MAX_INLINE_LISTING_BYTES = 64_000
 
@@ -37,9 +39,12 @@ async def fetch_rows(context: AppContext, listing: Listing) -> list[IndexRow] | 
     """Return None if a listing that the user can narrow exceeds the size cap."""
     dataset_id = listing.pattern.dataset_id
     reference = build_subset_ref(listing.subset_id) if listing.subset_id else dataset_id
-    max_bytes = MAX_PUBLISHED_LISTING_BYTES if listing.is_published else context.settings.listing_max_bytes
+    max_count = MAX_PUBLISHED_SERIES_COUNT if listing.is_published else context.settings.listing_max_series
     try:
-        body = await context.ecb.fetch_listing(reference, listing.pattern, max_bytes)
+        body = await context.ecb.fetch_listing(reference, listing.pattern, max_count * BYTES_PER_SERIES)
+        return await run_parser(
+            parse_index_rows, body, dataset_id, max_count, max_inline_bytes=MAX_INLINE_LISTING_BYTES
+        )
     except NoDataError:
         return []
     except (RejectedRequestError, ResponseTooLargeError) as error:
@@ -47,7 +52,6 @@ async def fetch_rows(context: AppContext, listing: Listing) -> list[IndexRow] | 
             return None
         # The pattern was validated, so the client is not at fault.
         raise UnavailableError(f"the ECB could not list {listing.name}: {error}") from error
-    return await run_parser(parse_index_rows, body, dataset_id, max_inline_bytes=MAX_INLINE_LISTING_BYTES)
 
 
 async def load_listing(context: AppContext, listing: Listing) -> None:

@@ -25,6 +25,8 @@ def build_word_index(name: str, condition: str | None = None) -> Index:
 class IndexedSeries(SQLModel, table=True):
     __tablename__ = "indexed_series"
     __table_args__ = (
+        # Counts the dataset facet of a search without text from the index alone.
+        Index("ix_indexed_series_filters", "dataset_id", "frequency", "area_code", "published"),
         build_word_index("ix_indexed_series_words"),
         build_word_index("ix_indexed_series_published_words", "published"),
         build_word_index("ix_indexed_series_basket_words", f"tier <= {Tier.BASKET_COUNTRY}"),
@@ -32,7 +34,7 @@ class IndexedSeries(SQLModel, table=True):
 
     # With the C collation, the primary key's index also finds the keys that start with a prefix.
     key: str = Field(sa_column=Column(Text(collation="C"), primary_key=True))
-    dataset_id: str = Field(sa_type=Text, index=True)
+    dataset_id: str = Field(sa_type=Text)
     codes: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     frequency: str = Field(sa_type=Text)
     area_code: str | None = Field(sa_type=Text)

@@ -5,6 +5,7 @@ from typing import TypedDict
 
 from eurogauge.datasets.names import get_dataset_name
 from eurogauge.ecb.data_parser import ParsedSeries, parse_data_message
+from eurogauge.errors import ResponseTooLargeError
 from eurogauge.featured import FEATURED_ENTRIES, FeaturedEntry, find_featured_entry
 from eurogauge.metadata.series_ref import build_series_ref
 from eurogauge.search.models import Tier
@@ -70,5 +71,10 @@ def collect_words(rows: Iterable[IndexRow]) -> set[str]:
     return words
 
 
-def parse_index_rows(body: bytes, dataset_id: str) -> list[IndexRow]:
-    return [build_index_row(series) for series in parse_data_message(body, dataset_id)]
+def parse_index_rows(body: bytes, dataset_id: str, max_series_count: int) -> list[IndexRow]:
+    series = parse_data_message(body, dataset_id)
+    if len(series) > max_series_count:
+        raise ResponseTooLargeError(
+            f"the listing has {len(series)} series; the maximum is {max_series_count}"
+        )
+    return list(map(build_index_row, series))

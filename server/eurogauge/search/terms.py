@@ -14,6 +14,8 @@ STOP_WORDS = {"a", "against", "an", "and", "by", "for", "in", "of", "on", "s", "
 # Pairs of singular and plural endings. A form that is no English word is harmless: it matches nothing.
 NUMBER_ENDINGS = [("", "s"), ("y", "ies"), ("s", "ses"), ("x", "xes"), ("h", "hes"), ("ex", "ices")]
 MIN_INFLECTED_LENGTH = 3
+# PostgreSQL rejects a word of 2 KB, which transliteration can make of 200 characters.
+WORD_REGEX = re.compile(r"[a-z0-9]{1,100}")
 
 
 @dataclass(frozen=True)
@@ -51,7 +53,7 @@ def split_words(text: str) -> list[str]:
     """Return lower-case ASCII words. They hold only letters and digits, so none is tsquery syntax."""
     text = re.sub(r"(?i)\bu\.([sk])\b(?!\.\w)", r"u\1", unicodedata.normalize("NFC", text))
     # Symbols go before transliteration, which would spell out emoji. The euro sign is part of "€STR".
-    return re.findall(r"[a-z0-9]+", anyascii(re.sub(r"[^\w€]", " ", text)).lower())
+    return WORD_REGEX.findall(anyascii(re.sub(r"[^\w€]", " ", text)).lower())
 
 
 def replace_endings(word: str, replacements: list[tuple[str, str]]) -> list[str]:

@@ -45,7 +45,7 @@ def upgrade() -> None:
     op.create_table(
         "indexed_series",
         sa.Column("key", sa.Text(collation="C"), primary_key=True),
-        sa.Column("dataset_id", sa.Text, nullable=False, index=True),
+        sa.Column("dataset_id", sa.Text, nullable=False),
         sa.Column("codes", ARRAY(sa.Text), nullable=False),
         sa.Column("frequency", sa.Text, nullable=False),
         sa.Column("area_code", sa.Text),
@@ -57,6 +57,9 @@ def upgrade() -> None:
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table("indexed_word", sa.Column("word", sa.Text(collation="C"), primary_key=True))
+    op.create_index(
+        "ix_indexed_series_filters", "indexed_series", ["dataset_id", "frequency", "area_code", "published"]
+    )
     for name, condition in WORD_INDEX_CONDITIONS.items():
         op.create_index(name, "indexed_series", ["words"], postgresql_using="gin", postgresql_where=condition)
 

@@ -31,6 +31,13 @@ async def test_only_the_all_scheme_lists_unpublished_series(indexed_server, sche
     assert [series["published"] for series in result["series"]] == expected
 
 
+@pytest.mark.parametrize(("limit", "expected"), [(4, "limit_exceeded"), (5, "complete")])
+async def test_the_limit_itself_is_not_exceeded(indexed_server, monkeypatch, limit, expected):
+    monkeypatch.setattr("eurogauge.search.matching.MAX_SERIES_COUNT", limit)
+
+    assert (await run_search(indexed_server, keyPattern="IVF"))["status"] == expected
+
+
 async def test_a_series_of_a_subset_is_published(indexed_server):
     [series] = (await run_search(indexed_server, keyPattern="ILM"))["series"]
 

@@ -23,7 +23,7 @@ async def polled_server(start_server, ecb):
 @pytest.fixture
 async def capped_server(start_server, ecb):
     """A server whose size cap admits the funds of one area, but not those of all."""
-    return await start_server(ecb, listing_max_bytes=6000, **LONG_WAITS)
+    return await start_server(ecb, listing_max_series=12, **LONG_WAITS)
 
 
 async def summarize_search(server, **parameters):
@@ -142,6 +142,13 @@ async def test_the_size_cap_is_remembered(capped_server, server, ecb):
     assert await summarize_search(capped_server, **ALL_FUNDS) == ("limit_exceeded", 0)
     assert await summarize_search(server, **ALL_FUNDS, query="bond") == ("limit_exceeded", 0)
     assert read_data_paths(ecb) == ["/data/IVF"]
+
+
+@pytest.mark.parametrize(("max_series", "expected"), [(29, ("limit_exceeded", 0)), (30, ("complete", 30))])
+async def test_the_size_cap_also_counts_series(start_server, ecb, max_series, expected):
+    server = await start_server(ecb, listing_max_series=max_series, **LONG_WAITS)
+
+    assert await summarize_search(server, **ALL_FUNDS) == expected
 
 
 async def test_a_pattern_wider_than_a_capped_one_is_not_requested(capped_server, ecb):

@@ -92,9 +92,12 @@ async def test_symbols_around_words_are_ignored(indexed_server):
     assert (await find_keys(indexed_server, query="'us' & \"dollar\"% \\_ 📈\x00"))[0] == DOLLAR
 
 
-async def test_accepts_a_query_of_200_characters(indexed_server):
-    query = " ".join(map(str, range(100)))[:200]
-
+@pytest.mark.parametrize(
+    "query",
+    [" ".join(map(str, range(100)))[:200], "\U0002b49a" * 200],
+    ids=["many words", "long transliteration"],
+)
+async def test_accepts_a_query_of_200_characters(indexed_server, query):
     assert await find_keys(indexed_server, query=query) == []
 
 
