@@ -51,19 +51,16 @@ async def configure_planner(session: AsyncSession) -> None:
 
 
 def match_segments(pattern: KeyPattern) -> Condition:
-    # The prefix is redundant, but an index can find it.
-    fixed_codes = [codes[0] for codes in takewhile(lambda codes: len(codes) == 1, pattern.segments)]
-    return and_(
-        IndexedSeries.dataset_id == pattern.dataset_id,
-        func.starts_with(IndexedSeries.key, ".".join([pattern.dataset_id, *fixed_codes]))
-        if fixed_codes
-        else true(),
-        *(
-            is_any_of(col(IndexedSeries.codes)[position], codes)
-            for position, codes in enumerate(pattern.segments, start=1)
-            if codes
-        ),
-    )
+    conditions = [
+        is_any_of(col(IndexedSeries.codes)[position], codes)
+        for position, codes in enumerate(pattern.segments, start=1)
+        if codes
+    ]
+    leading_codes = [codes[0] for codes in takewhile(lambda codes: len(codes) == 1, pattern.segments)]
+    if leading_codes:
+        # Redundant, but the primary key's index can find this prefix.
+        conditions.append(func.starts_with(IndexedSeries.key, ".".join([pattern.dataset_id, *leading_codes])))
+    return and_(IndexedSeries.dataset_id == pattern.dataset_id, *conditions)
 
 
 def match_key_prefix(key_prefix: KeyPattern) -> Condition:

@@ -13,6 +13,7 @@ DOLLAR = "EXR.D.USD.EUR.SP00.A"
         ("inflation euro area", "HICP.M.U2.N.000000.4D0.ANR"),
         ("inflation in Germany", "HICP.M.DE.N.000000.4D0.ANR"),
         ("core inflation", "HICP.M.U2.N.XEF000.4D0.ANR"),
+        ("energy inflation", "HICP.M.U2.N.NRGY00.4D0.ANR"),
         ("government debt italy", "GFS.Q.N.IT.W0.S13.S1.C.L.LE.GD.T._Z.XDC_R_B1GQ_CY._T.F.V.N._T"),
         ("M3", "BSI.M.U2.Y.V.M30.X.I.U2.2300.Z01.A"),
         ("money supply", "BSI.M.U2.Y.V.M30.X.I.U2.2300.Z01.A"),
