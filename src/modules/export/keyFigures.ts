@@ -10,7 +10,7 @@ import type { ExportRequest } from "./exportRequest";
 export interface KeyFigure {
   /** In the series' `baseUnit`. */
   text: string;
-  /** The period, with the status unless it is Normal. */
+  /** The period. For the latest figure, also the status unless it is Normal. */
   detail: string;
 }
 
@@ -35,10 +35,9 @@ export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): 
   const pair = findLatestPair(series.observations, data.today);
   const extremes = findExtremes(series.observations, data.today);
 
-  function describeObservation(observation: ValuedObservation | undefined): KeyFigure {
+  function describeObservation(observation: ValuedObservation | undefined, status?: string | null): KeyFigure {
     if (!observation) return NO_FIGURE;
     const period = (series.isEventSeries ? "from " : "") + formatPeriod(observation.period);
-    const status = getNotableStatusLabel(observation);
     return {
       text: formatFigure(observation.value, series, decimalSeparator),
       detail: status ? `${period}, ${status.toLowerCase()}` : period,
@@ -56,7 +55,7 @@ export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): 
   }
 
   return {
-    latest: describeObservation(pair?.latest),
+    latest: describeObservation(pair?.latest, pair && getNotableStatusLabel(pair.latest)),
     change: describeChange(),
     low: describeObservation(extremes?.low),
     high: describeObservation(extremes?.high),

@@ -18,10 +18,6 @@ export function countLines(text: string, maxWidth: number, fontSize: number): nu
   return sum(wrapText(text, maxWidth, fontSize), (line) => Math.ceil(estimateTextWidth(line, fontSize) / maxWidth));
 }
 
-export function estimateMaxWidth(texts: string[], fontSize: number): number {
-  return Math.max(...texts.map((text) => estimateTextWidth(text, fontSize)));
-}
-
 /** Splits `items` into the fewest groups that fit `maxWidth` side by side, all of about equal size. */
 export function splitToFitWidth<Item>(items: Item[], itemWidth: number, maxWidth: number): Item[][] {
   const maxGroupSize = Math.max(Math.floor(maxWidth / itemWidth), 1);

@@ -17,13 +17,13 @@ import {
 import type { ExportRequest } from "./exportRequest";
 
 /** The library blocks the JavaScript thread. This many observations take it a few seconds without a JIT. */
-const MAX_OBSERVATION_COUNT = 30_000;
+export const MAX_WORKBOOK_OBSERVATION_COUNT = 30_000;
 
 const COLUMN_WIDTHS = { period: 14, series: 26, notes: 100 };
 const HEADER_STYLE = { backgroundColor: LIGHT_COLORS.surfaceMuted, alignVertical: "top", wrap: true } as const;
 
 export function exceedsWorkbookLimit({ seriesList }: SelectionData): boolean {
-  return sum(seriesList, ({ observations }) => observations.length) > MAX_OBSERVATION_COUNT;
+  return sum(seriesList, ({ observations }) => observations.length) > MAX_WORKBOOK_OBSERVATION_COUNT;
 }
 
 function buildHeaderRows({ data, origin }: ExportRequest): Row[] {

@@ -3,6 +3,7 @@ import { renderElement, renderSvg, renderText } from "../../chart/markup";
 import { renderChart, type ChartImage } from "../../chart/renderChart";
 import { renderDot } from "../../chart/renderShapes";
 import { assignSeriesColors } from "../../chart/seriesColors";
+import { estimateTextWidth } from "../../chart/textWidth";
 import { FREQUENCY_LABELS } from "../../format/date";
 import { joinParts } from "../../format/text";
 import type { DisplayedSeries, SelectionData } from "../../selection/selectionData";
@@ -10,11 +11,11 @@ import { getProjectionCutoff, hasValue, isProjection } from "../../series/observ
 import { describePeriods, findSharedValue } from "../captions";
 import type { ExportRequest } from "../exportRequest";
 import { getKeyFigureLabels, getKeyFigures, KEY_FIGURE_NAMES } from "../keyFigures";
-import { estimateMaxWidth, splitToFitWidth, wrapText } from "../layout";
+import { splitToFitWidth, wrapText } from "../layout";
 import { SVG_TEXT_STYLES } from "./svgText";
 import type { Graphic } from "./types";
 
-const CHART_HEIGHT = 290;
+const DEFAULT_CHART_HEIGHT = 310;
 const KEY_FIGURES_HEIGHT = 58;
 const LEGEND = { lineHeight: 16, textInset: 15, rowGap: 6, swatchRadius: 4.5 };
 
@@ -65,14 +66,17 @@ function renderLegendEntry(
     renderText(text, { ...(index < labelLines.length ? strong : muted), x: textInset, y: (index + 0.75) * lineHeight }),
   );
   return {
-    elements: [renderDot([swatchRadius, lineHeight / 2], swatchRadius, color), ...texts],
+    elements: [renderDot({ x: swatchRadius, y: lineHeight / 2 }, swatchRadius, color), ...texts],
     height: texts.length * lineHeight + rowGap,
   };
 }
 
 function renderLegend(entries: LegendEntry[], width: number): ChartImage {
-  const texts = entries.flatMap(({ label, detail }) => [label, detail]);
-  const entryWidth = Math.min(LEGEND.textInset + Math.ceil(estimateMaxWidth(texts, strong["font-size"])), width);
+  const textWidths = entries.flatMap(({ label, detail }) => [
+    estimateTextWidth(label, strong["font-size"]),
+    estimateTextWidth(detail, muted["font-size"]),
+  ]);
+  const entryWidth = Math.min(LEGEND.textInset + Math.ceil(Math.max(...textWidths)), width);
   const groups: string[] = [];
   let height = 0;
   for (const rowEntries of splitToFitWidth(entries, entryWidth, width)) {
@@ -93,14 +97,14 @@ function hasProjections({ seriesList, today }: SelectionData): boolean {
 }
 
 /** One series gets its key figures above the chart, and a comparison a legend. */
-export function buildChartGraphic(request: ExportRequest, width: number): Graphic {
+export function buildChartGraphic(request: ExportRequest, width: number, chartHeight = DEFAULT_CHART_HEIGHT): Graphic {
   const { data, pickedKeys, decimalSeparator } = request;
   const { seriesList } = data;
   const header =
     seriesList[0] && seriesList.length === 1
       ? renderKeyFigures(seriesList[0], request, width)
       : renderLegend(listLegendEntries(request), width);
-  const charts = renderChart(data, { width, height: CHART_HEIGHT, colors: LIGHT_COLORS, pickedKeys, decimalSeparator });
+  const charts = renderChart(data, { width, height: chartHeight, colors: LIGHT_COLORS, pickedKeys, decimalSeparator });
   return {
     caption: joinParts(
       findSharedValue(seriesList, (series) => series.baseUnit),

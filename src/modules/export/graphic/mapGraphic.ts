@@ -2,14 +2,16 @@ import { groups } from "d3-array";
 import { LIGHT_COLORS } from "../../../theme/colors";
 import { renderElement, renderSvg, renderText } from "../../chart/markup";
 import type { ChartImage } from "../../chart/renderChart";
+import { estimateTextWidth } from "../../chart/textWidth";
+import { formatPeriod } from "../../format/date";
 import { formatFigure } from "../../format/figure";
 import type { DecimalSeparator } from "../../format/number";
 import { buildChoropleth, type Choropleth } from "../../map/choropleth";
 import { buildMapDrawing } from "../../map/drawing";
 import { buildLegend, getClassColor, type LegendEntry } from "../../map/legend";
 import { renderMapSvg } from "../../map/mapSvg";
+import type { RankingRow } from "../../map/ranking";
 import type { ExportRequest } from "../exportRequest";
-import { estimateMaxWidth } from "../layout";
 import { SVG_TEXT_STYLES } from "./svgText";
 import type { Graphic } from "./types";
 
@@ -20,9 +22,17 @@ const LEGEND = { height: 30, swatchHeight: 8, swatchGap: 3, baseline: 23, labelG
 
 const { strong, regular, muted } = SVG_TEXT_STYLES;
 
-function renderRanking({ ranking, format }: Choropleth, width: number, separator: DecimalSeparator): ChartImage {
+function estimateMaxWidth(texts: string[], fontSize: number): number {
+  return Math.max(...texts.map((text) => estimateTextWidth(text, fontSize)));
+}
+
+function renderRanking(
+  { ranking, format, period }: Choropleth,
+  width: number,
+  separator: DecimalSeparator,
+): ChartImage {
   const { rowHeight, baseline, barHeight, inset, rankEnd, gap } = RANKING;
-  const names = ranking.map(({ name, note }) => (note ? `${name}*` : name));
+  const names = ranking.map((row) => (row.period === period ? row.name : `${row.name}*`));
   const values = ranking.map(({ value }) => formatFigure(value, format, separator));
   const barsStart = rankEnd + gap + estimateMaxWidth(names, regular["font-size"]);
   const barsWidth = width - barsStart - gap - estimateMaxWidth(values, strong["font-size"]) - gap;
@@ -63,12 +73,19 @@ function renderLegend(entries: LegendEntry[]): ChartImage {
   return { svg: renderSvg(width, height, elements), width, height };
 }
 
-/** Explains the asterisks of the ranking: "* Q1 2026: France, Spain. Provisional: Italy." */
-function describeRankingNotes({ ranking }: Choropleth): string {
-  const sentences = groups(ranking, ({ note }) => note)
-    .filter(([note]) => note)
-    .map(([note, rows]) => `${note}: ${rows.map(({ name }) => name).join(", ")}.`);
-  return sentences.length > 0 ? `* ${sentences.join(" ")}` : "";
+function listAreaNames(rows: RankingRow[], ranking: RankingRow[]): string {
+  const hasEveryCountry = ranking.every((row) => row.rank === null || rows.includes(row));
+  const names = rows.filter(({ rank }) => !hasEveryCountry || rank === null).map(({ name }) => name);
+  return (hasEveryCountry ? ["all countries", ...names] : names).join(", ");
+}
+
+/** Names the older periods, which the ranking marks, and the statuses: "* Q1 2026: France. Provisional: Italy." */
+function describeRankingNotes({ ranking, period }: Choropleth): string {
+  const notesWithRows = [
+    ...groups(ranking, (row) => row.period !== period && `* ${formatPeriod(row.period)}`),
+    ...groups(ranking, (row) => row.statusLabel),
+  ];
+  return notesWithRows.flatMap(([note, rows]) => (note ? `${note}: ${listAreaNames(rows, ranking)}.` : [])).join(" ");
 }
 
 /** Returns null unless the request comes from the Map tab and a country has a value. */

@@ -1,4 +1,4 @@
-import { max } from "d3-array";
+import { groups, max, range, sum } from "d3-array";
 import type { Observation } from "../../api/types";
 import { estimateTextWidth } from "../../chart/textWidth";
 import { formatPeriod } from "../../format/date";
@@ -33,7 +33,7 @@ function buildSingleTable(
   return buildTableSection({
     heading: "Observations",
     note: joinParts(describeRowCount(shownObservations.length, observations.length, "observation", separator), key),
-    firstColumnWidth: CONTENT_WIDTH / 3,
+    leadingColumnWidths: [],
     headerCells: [{ text: "Period" }, { text: unit ? `Value (${unit})` : "Value" }, { text: "Status" }],
     rows: shownObservations.map((observation) => [
       { text: formatPeriod(observation.period) },
@@ -63,20 +63,33 @@ function listObservations(rows: TableRow[]): Observation[] {
   return rows.flatMap((row) => row.observations).filter((observation) => observation !== null);
 }
 
-/** The tables share the row limit equally. */
+/** Series share a table if they have the same kind of period and their columns fit the page. */
+function groupIntoTables(seriesList: DisplayedSeries[]): DisplayedSeries[][] {
+  return groups(seriesList, (series) => series.isEventSeries || series.frequency).flatMap(([, members]) => {
+    const columnWidth = Math.max(MIN_SERIES_COLUMN_WIDTH, ...members.map(estimateColumnWidth));
+    return splitToFitWidth(members, columnWidth, CONTENT_WIDTH - PERIOD_COLUMN_WIDTH);
+  });
+}
+
+/** Returns the highest limit per table that keeps the total within `MAX_PDF_ROW_COUNT`. */
+function findRowLimit(rowCounts: number[]): number {
+  const isWithinTotal = (limit: number): boolean =>
+    sum(rowCounts, (rowCount) => Math.min(rowCount, limit)) <= MAX_PDF_ROW_COUNT;
+  return range(MAX_PDF_ROW_COUNT, 0, -1).find(isWithinTotal) ?? 0;
+}
+
 function buildComparisonTables(seriesList: DisplayedSeries[], separator: DecimalSeparator): Section[] {
-  const columnWidth = Math.max(MIN_SERIES_COLUMN_WIDTH, ...seriesList.map(estimateColumnWidth));
-  const groups = splitToFitWidth(seriesList, columnWidth, CONTENT_WIDTH - PERIOD_COLUMN_WIDTH);
-  return groups.map((group, index) => {
-    const rows = buildTableRows(group).reverse();
-    const shownRows = rows.slice(0, Math.floor(MAX_PDF_ROW_COUNT / groups.length));
+  const tables = groupIntoTables(seriesList).map((group) => ({ group, rows: buildTableRows(group).reverse() }));
+  const rowLimit = findRowLimit(tables.map(({ rows }) => rows.length));
+  return tables.map(({ group, rows }, index) => {
+    const shownRows = rows.slice(0, rowLimit);
     return buildTableSection({
-      heading: groups.length > 1 ? `Observations, part ${index + 1} of ${groups.length}` : "Observations",
+      heading: tables.length > 1 ? `Observations, part ${index + 1} of ${tables.length}` : "Observations",
       note: joinParts(
         describeRowCount(shownRows.length, rows.length, "period", separator),
         describeStatusMarks(listObservations(shownRows)),
       ),
-      firstColumnWidth: PERIOD_COLUMN_WIDTH,
+      leadingColumnWidths: [PERIOD_COLUMN_WIDTH],
       headerCells: [{ text: "Period" }, ...group.map(({ label, unit }) => ({ text: label, detail: unit }))],
       rows: shownRows.map((row) => buildComparisonRow(row, group, separator)),
     });

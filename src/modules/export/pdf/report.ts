@@ -1,6 +1,9 @@
+import { sort } from "d3-array";
 import type { EmbeddedFont } from "../../../adapters/exportAdapter";
 import { buildLogoSvg } from "../../../theme/logo";
+import { canPickSeries } from "../../chart/seriesColors";
 import { joinParts } from "../../format/text";
+import type { DisplayedSeries } from "../../selection/selectionData";
 import { describeFetchTime, describeSource, findSharedValue, getExportTitle } from "../captions";
 import type { ExportRequest } from "../exportRequest";
 import { buildChartGraphic } from "../graphic/chartGraphic";
@@ -23,7 +26,9 @@ import {
 import { buildTableSection } from "./table";
 
 const MAX_LARGE_TITLE_LENGTH = 80;
-const SERIES_COLUMN_WIDTH = 290;
+/** Leaves room for the map on the same page. */
+const CHART_HEIGHT_BELOW_MAP = 180;
+const KEY_FIGURE_COLUMN_WIDTHS = { series: 306, latest: 114 };
 
 function addGap({ content, height }: Block): Block {
   return { content: html`<div class="block">${content}</div>`, height: height + BLOCK_GAP };
@@ -47,23 +52,22 @@ function buildGraphicSection(heading: Block, { caption, imageRows, note }: Graph
 
 function buildGraphicSections(request: ExportRequest, title: string): Section[] {
   const titleBlock = buildTextBlock(title, title.length > MAX_LARGE_TITLE_LENGTH ? "longTitle" : "title", "h1");
-  const chart = buildChartGraphic(request, CONTENT_WIDTH);
   const map = buildMapGraphic(request, CONTENT_WIDTH);
-  if (!map) return [buildGraphicSection(titleBlock, chart)];
+  if (!map) return [buildGraphicSection(titleBlock, buildChartGraphic(request, CONTENT_WIDTH))];
+  const chart = buildChartGraphic(request, CONTENT_WIDTH, CHART_HEIGHT_BELOW_MAP);
   return [
     buildGraphicSection(titleBlock, map),
     buildGraphicSection(buildTextBlock("Over time", "heading", "h2"), chart),
   ];
 }
 
-function buildKeyFigureTable(request: ExportRequest): Section {
-  const { seriesList } = request.data;
+function buildKeyFigureTable(seriesList: DisplayedSeries[], request: ExportRequest): Section {
   const labels = getKeyFigureLabels(request);
   const sharedUnit = findSharedValue(seriesList, (series) => series.baseUnit);
   return buildTableSection({
     heading: "Key figures",
     note: sharedUnit ?? "",
-    firstColumnWidth: SERIES_COLUMN_WIDTH,
+    leadingColumnWidths: [KEY_FIGURE_COLUMN_WIDTHS.series, KEY_FIGURE_COLUMN_WIDTHS.latest],
     headerCells: [{ text: "Series" }, ...KEY_FIGURE_NAMES.map((name) => ({ text: labels[name] }))],
     rows: seriesList.map((series) => {
       const keyFigures = getKeyFigures(series, request);
@@ -105,10 +109,12 @@ function buildPages(request: ExportRequest, title: string, sections: Section[]):
 export function buildReportHtml(request: ExportRequest, fonts: EmbeddedFont[]): string {
   const { data, decimalSeparator } = request;
   const title = getExportTitle(data);
+  // Many series arrive in the order of their codes, in which a reader cannot find a name.
+  const seriesList = canPickSeries(data) ? sort(data.seriesList, ({ label }) => label) : data.seriesList;
   const sections = [
     ...buildGraphicSections(request, title),
-    ...(data.seriesList.length > 1 ? [buildKeyFigureTable(request)] : []),
-    ...buildObservationTables(data.seriesList, decimalSeparator),
+    ...(seriesList.length > 1 ? [buildKeyFigureTable(seriesList, request)] : []),
+    ...buildObservationTables(seriesList, decimalSeparator),
   ];
   return html`<!doctype html>
     <html lang="en">

@@ -78,11 +78,13 @@ const LAYOUT_RULES = `
   sup { display: inline-block; width: 0; text-indent: 1px; font: 8px/0 ${bold}, sans-serif; color: ${accentText}; }
 `;
 
-/** The print engines load no local file, so the fonts are part of the document. */
+/** The print engines load no local file. With `swap`, text printed before its font is decoded is still visible. */
 export function buildFontFaceRules(fonts: EmbeddedFont[]): string {
-  return fonts
-    .map(({ family, base64 }) => `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`)
-    .join("\n");
+  const rules = fonts.map(
+    ({ family, base64 }) =>
+      `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); font-display: swap; }`,
+  );
+  return rules.join("\n");
 }
 
 export function buildStyleSheet(fonts: EmbeddedFont[]): string {

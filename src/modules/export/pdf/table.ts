@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import { html } from "./html";
 import { buildTextBlock, joinBlocks, type Block, type Section } from "./pagination";
 import { BLOCK_GAP, CELL_PADDING, CONTENT_WIDTH, estimateTextHeight } from "./styles";
@@ -14,7 +15,7 @@ interface Table {
   heading: string;
   note: string;
   /** The other columns share the remaining width equally. */
-  firstColumnWidth: number;
+  leadingColumnWidths: number[];
   headerCells: TableCell[];
   rows: TableCell[][];
 }
@@ -29,10 +30,12 @@ function buildCell({ text, mark, detail = "" }: TableCell, tag: "th" | "td", tex
   };
 }
 
-function buildRow(cells: TableCell[], tag: "th" | "td", firstColumnWidth: number): Block {
-  const firstTextWidth = firstColumnWidth - 2 * CELL_PADDING.horizontal;
-  const otherTextWidth = (CONTENT_WIDTH - firstColumnWidth) / (cells.length - 1) - CELL_PADDING.horizontal;
-  const blocks = cells.map((cell, index) => buildCell(cell, tag, index === 0 ? firstTextWidth : otherTextWidth));
+function buildRow(cells: TableCell[], tag: "th" | "td", leadingColumnWidths: number[]): Block {
+  const sharedWidth = (CONTENT_WIDTH - sum(leadingColumnWidths)) / (cells.length - leadingColumnWidths.length);
+  const blocks = cells.map((cell, index) => {
+    const padding = CELL_PADDING.horizontal * (index === 0 ? 2 : 1);
+    return buildCell(cell, tag, (leadingColumnWidths[index] ?? sharedWidth) - padding);
+  });
   return {
     content: html`<tr>
       ${joinBlocks(blocks).content}
@@ -41,16 +44,16 @@ function buildRow(cells: TableCell[], tag: "th" | "td", firstColumnWidth: number
   };
 }
 
-export function buildTableSection({ heading, note, firstColumnWidth, headerCells, rows }: Table): Section {
+export function buildTableSection({ heading, note, leadingColumnWidths, headerCells, rows }: Table): Section {
   const introduction = joinBlocks([buildTextBlock(heading, "heading", "h2"), buildTextBlock(note, "note")]);
-  const headerRow = buildRow(headerCells, "th", firstColumnWidth);
+  const headerRow = buildRow(headerCells, "th", leadingColumnWidths);
   return {
-    blocks: rows.map((cells) => buildRow(cells, "td", firstColumnWidth)),
+    blocks: rows.map((cells) => buildRow(cells, "td", leadingColumnWidths)),
     wrapperHeight: introduction.height + BLOCK_GAP + headerRow.height,
     wrapBlocks: (bodyRows) => html`
       ${introduction.content}
       <table>
-        <col style="width: ${firstColumnWidth}px" />
+        ${leadingColumnWidths.map((width) => html`<col style="width: ${width}px" />`)}
         <thead>
           ${headerRow.content}
         </thead>

@@ -9,7 +9,7 @@ import { LIGHT_COLORS } from "../../../theme/colors";
 import { buildLogoSvg } from "../../../theme/logo";
 import { TEXT_STYLES, type TextVariant } from "../../../theme/typography";
 
-const GRAPHIC_WIDTH = 620;
+const GRAPHIC_WIDTH = 680;
 const MARGIN = 30;
 const LOGO_SIZE = 22;
 
