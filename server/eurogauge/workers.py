@@ -3,7 +3,7 @@ from typing import TypeVar, TypeVarTuple
 
 from anyio import to_process
 
-# A message of this size parses in about 30 ms, less than the cost of starting a worker process.
+# A message of this size parses in much less time than a worker process takes to start.
 MAX_INLINE_BYTES = 2_000_000
 
 Arguments = TypeVarTuple("Arguments")

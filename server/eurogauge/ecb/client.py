@@ -16,7 +16,7 @@ DATA_MEDIA_TYPE = "application/vnd.sdmx.data+json;version=1.0.0-wd"
 STRUCTURE_MEDIA_TYPE = "application/vnd.sdmx.structure+xml;version=2.1"
 MAX_CONCURRENT_REQUESTS = 4
 MAX_ATTEMPTS = 3
-# The daily histories of all reference currencies together are about 10 MB.
+# A daily history is about 1 MB, most of which is a period list that the series of a message share.
 MAX_HISTORY_BYTES = 32_000_000
 
 

@@ -10,7 +10,7 @@ from eurogauge.periods import DateRange, parse_period
 from eurogauge.series.schemas import SeriesRef
 
 FORECAST_STATUS = "F"
-# A policy rate is published up to a week before it applies, and is not a projection.
+# A policy rate is announced about a week before it applies, and is not a projection.
 MAX_PUBLICATION_LEAD = timedelta(days=7)
 MAX_SPARKLINE_POINTS = 64
 

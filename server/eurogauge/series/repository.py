@@ -60,7 +60,10 @@ async def update_fetch_time(session: AsyncSession, keys: Collection[str], fetche
 async def update_request_time(
     session: AsyncSession, patterns: Collection[str], requested_at: datetime
 ) -> None:
-    statement = update(StoredPattern).where(col(StoredPattern.pattern).in_(patterns))
+    """Skip the rows that another request is updating: waiting for them could deadlock."""
+    pattern = col(StoredPattern.pattern)
+    unlocked_patterns = select(pattern).where(pattern.in_(patterns)).with_for_update(skip_locked=True)
+    statement = update(StoredPattern).where(pattern.in_(unlocked_patterns))
     await session.exec(statement.values(requested_at=requested_at))
 
 

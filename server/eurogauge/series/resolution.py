@@ -5,6 +5,8 @@ import time
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from eurogauge.context import AppContext
 from eurogauge.errors import EurogaugeError, NoDataError, UnavailableError
 from eurogauge.keys import KeyPattern
@@ -44,43 +46,73 @@ def get_refresh_error(task: asyncio.Task[None]) -> EurogaugeError | None:
     return UnavailableError("the ECB's response could not be stored")
 
 
+async def derive_key_patterns(session: AsyncSession, keys: list[str]) -> dict[str, StoredPattern]:
+    """Store a pattern for each of `keys` whose series has arrived as part of a wider pattern."""
+    rows = await repository.select_series(session, keys, include_history=False)
+    derived = {
+        key: StoredPattern(
+            pattern=key,
+            series_keys=[key],
+            last_modified=None,
+            fetched_at=rows[key].fetched_at,
+            requested_at=datetime.now(UTC),
+        )
+        # A fixed order prevents a deadlock between concurrent requests.
+        for key in sorted(rows)
+    }
+    for pattern in derived.values():
+        await repository.upsert_pattern(session, pattern)
+    return derived
+
+
 async def register_request(context: AppContext, patterns: dict[str, KeyPattern]) -> dict[str, StoredPattern]:
     """Validate the new patterns, postpone the expiry of the stored ones, and return the stored ones."""
     now = datetime.now(UTC)
     async with context.create_session.begin() as session:
         stored = await repository.select_patterns(session, patterns)
-        if new_patterns := [pattern for name, pattern in patterns.items() if name not in stored]:
-            await check_segment_counts(session, new_patterns)
+        if new_names := [name for name in patterns if name not in stored]:
+            await check_segment_counts(session, [patterns[name] for name in new_names])
+            stored |= await derive_key_patterns(session, new_names)
         if any(now - row.requested_at > REQUEST_TIME_RESOLUTION for row in stored.values()):
             await repository.update_request_time(session, stored, now)
     return stored
 
 
+async def refresh_expired_patterns(
+    context: AppContext, patterns: dict[str, KeyPattern], stored: dict[str, StoredPattern], deadline: float
+) -> dict[str, EurogaugeError | None]:
+    """Wait until `deadline` at most, and return the error or None of each refresh that was due."""
+    fetch_timeout = deadline - time.monotonic()
+    revalidation_timeout = min(fetch_timeout, context.settings.revalidation_wait_seconds)
+    # The short wait applies only if there are stored figures to answer with.
+    revalidated_names = set(stored) if any(row.series_keys for row in stored.values()) else set()
+    tasks = {
+        name: start_refresh(context, pattern)
+        for name, pattern in patterns.items()
+        if not is_fresh(context, stored.get(name))
+    }
+    waits = [
+        asyncio.wait([task], timeout=revalidation_timeout if name in revalidated_names else fetch_timeout)
+        for name, task in tasks.items()
+    ]
+    await asyncio.gather(*waits)
+    return {name: get_refresh_error(task) for name, task in tasks.items()}
+
+
 async def resolve_patterns(context: AppContext, requested: list[KeyPattern]) -> list[Resolution]:
-    settings = context.settings
-    deadline = time.monotonic() + settings.fetch_wait_seconds
+    deadline = time.monotonic() + context.settings.fetch_wait_seconds
     patterns = {str(pattern): pattern for pattern in requested}
     stored = await register_request(context, patterns)
-    has_stored_data = any(row.series_keys for row in stored.values())
-
-    def get_timeout(name: str) -> float:
-        is_revalidation = name in stored and has_stored_data
-        remaining_seconds = deadline - time.monotonic()
-        return (
-            min(remaining_seconds, settings.revalidation_wait_seconds)
-            if is_revalidation
-            else remaining_seconds
-        )
-
-    expired_names = [name for name in patterns if not is_fresh(context, stored.get(name))]
-    tasks = {name: start_refresh(context, patterns[name]) for name in expired_names}
-    await asyncio.gather(*(asyncio.wait([task], timeout=get_timeout(name)) for name, task in tasks.items()))
-    # Errors are read before the rows, so that an old row is never reported as fresh.
-    errors = {name: get_refresh_error(task) for name, task in tasks.items()}
-    if tasks:
+    outcomes = await refresh_expired_patterns(context, patterns, stored, deadline)
+    if outcomes:
         async with context.create_session() as session:
             stored = await repository.select_patterns(session, patterns)
     return [
-        Resolution(name, stored[name].series_keys if name in stored else [], errors.get(name))
+        Resolution(
+            pattern=name,
+            series_keys=stored[name].series_keys if name in stored else [],
+            # Another instance may have succeeded where this one has not.
+            refresh_error=None if is_fresh(context, stored.get(name)) else outcomes.get(name),
+        )
         for name in patterns
     ]

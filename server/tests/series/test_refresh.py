@@ -52,6 +52,17 @@ async def test_fetches_a_pattern_although_one_of_its_series_is_stored(server):
     assert read_keys(await get_series(server, GBP_AND_USD)) == [GBP, USD]
 
 
+async def test_serves_a_series_that_arrived_with_a_pattern_when_the_ecb_fails(server, ecb, backdate_rows):
+    await get_series(server, GBP_AND_USD)
+    backdate_rows(days=2)
+    ecb.fault = httpx.Response(503)
+
+    response = await get_series(server, USD)
+
+    assert read_values(response) == [1.0815, 1.0852]
+    assert (response.json()["isStale"], read_age_in_days(response)) == (True, 2)
+
+
 async def test_confirms_an_expired_copy_with_a_conditional_request(server, ecb, backdate_rows):
     await get_series(server, USD)
     backdate_rows(days=2)
@@ -194,3 +205,16 @@ async def test_does_not_let_a_slow_response_overwrite_a_newer_one(server, ecb, s
     ecb.may_respond.set()
 
     assert read_values(await slow_request) == [1.0815, 1.09]
+
+
+async def test_serves_as_fresh_what_another_instance_stored_during_a_failed_fetch(server, start_server):
+    failing_ecb = StubEcb()
+    failing_ecb.fault = httpx.Response(503)
+    failing_ecb.may_respond.clear()
+    pending_request = asyncio.create_task(get_series(await start_server(failing_ecb), USD))
+    await failing_ecb.wait_for_requests(1)
+    await get_series(server, USD)
+
+    failing_ecb.may_respond.set()
+
+    assert (await pending_request).json()["isStale"] is False
