@@ -34,5 +34,5 @@ export function isUnlisted({ facets }: Pick<SearchResponse, "facets">): boolean 
 
 export function getResultsTitle({ status, series }: SearchResponse): string {
   if (status === "limit_exceeded") return "Suggested series";
-  return status === "loading" ? "Found so far" : `${series.length} series`;
+  return status === "complete" ? `${series.length} series` : "Found so far";
 }

@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { useAdapters } from "../../adapters/AdaptersContext";
+import { toggleId } from "../../modules/search/filters";
+import { MAX_SELECTION_KEY_COUNT } from "../../modules/selection/selection";
+import { showSeriesLimitRefusal } from "./showRefusal";
+
+export interface CheckedSeries {
+  seriesKeys: string[];
+  toggleKey: (seriesKey: string) => void;
+  clearKeys: () => void;
+}
+
+/** The results that the user has ticked. They outlast a search, so that a comparison can draw on several. */
+export function useCheckedSeries(): CheckedSeries {
+  const { playSelectionHaptic } = useAdapters();
+  const [seriesKeys, setSeriesKeys] = useState<string[]>([]);
+
+  function toggleKey(seriesKey: string): void {
+    const nextKeys = toggleId(seriesKeys, seriesKey);
+    if (nextKeys.length > MAX_SELECTION_KEY_COUNT) return showSeriesLimitRefusal();
+    playSelectionHaptic();
+    setSeriesKeys(nextKeys);
+  }
+
+  return { seriesKeys, toggleKey, clearKeys: () => setSeriesKeys([]) };
+}
