@@ -13,7 +13,8 @@ import { createStylesHook } from "../theme/createStylesHook";
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from "../theme/metrics";
 import { Text } from "./Text";
 
-const TALL_SNAP_POINTS = ["90%"];
+const MAX_HEIGHT_RATIO = 0.9;
+const TALL_SNAP_POINTS = [`${MAX_HEIGHT_RATIO * 100}%`];
 
 interface OpenSheetProps {
   onClose: () => void;
@@ -44,7 +45,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 function OpenSheet({ onClose, title, subtitle, headerAction, isTall = false, children }: OpenSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
@@ -92,6 +93,7 @@ function OpenSheet({ onClose, title, subtitle, headerAction, isTall = false, chi
         enablePanDownToClose
         enableDynamicSizing={!isTall}
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        maxDynamicContentSize={MAX_HEIGHT_RATIO * (height - insets.top)}
         topInset={insets.top}
         keyboardBlurBehavior="restore"
         backdropComponent={Backdrop}
