@@ -43,7 +43,7 @@ test("the side menu opens another top screen", async ({ page }) => {
 test("Retry loads the figures after a server error", async ({ page, setApiState }) => {
   await setApiState(500);
   await page.goto("/");
-  await expect(page.getByText("Data service unavailable")).toBeVisible();
+  await expect(page.getByText("Data service unavailable").first()).toBeVisible();
 
   await setApiState("online");
   await page.getByRole("button", { name: "Retry" }).click();

@@ -22,8 +22,8 @@ interface Fixtures {
 
 async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
   await expect(async () => {
-    const previousImage = await page.screenshot();
-    const image = await page.screenshot({ path: filePath });
+    const previousImage = await page.screenshot({ animations: "disabled" });
+    const image = await page.screenshot({ animations: "disabled", path: filePath });
     expect(image.equals(previousImage), "two consecutive screenshots are equal").toBe(true);
   }).toPass();
 }
