@@ -18,7 +18,7 @@ export const MAX_PDF_ROW_COUNT = 500;
 const PERIOD_COLUMN_WIDTH = 104;
 const MIN_SERIES_COLUMN_WIDTH = 82;
 /** A column is made wide enough for its label to take about this many lines. */
-const LABEL_LINE_COUNT = 3;
+const LABEL_LINE_COUNT = 5;
 
 function describeRowCount(shownCount: number, totalCount: number, noun: string, separator: DecimalSeparator): string {
   const total = formatCount(totalCount, noun, separator);
