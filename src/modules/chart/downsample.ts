@@ -1,18 +1,15 @@
 import { range } from "d3-array";
-import type { ScaleLinear } from "d3-scale";
 import type { Segment } from "./trace";
 
 /** Returns the ascending indices of the segment's two ends and of each pixel column's minimum and maximum. */
-export function selectColumnExtremes({ days, observations }: Segment, xScale: ScaleLinear<number, number>): number[] {
-  const origin = xScale(0);
-  const pixelsPerDay = xScale(1) - origin;
+export function selectColumnExtremes({ days, observations }: Segment, xOrigin: number, pixelsPerDay: number): number[] {
   const lastIndex = days.length - 1;
   const indices = [0];
 
   let index = 1;
   while (index < lastIndex) {
-    const column = Math.floor(origin + days[index]! * pixelsPerDay);
-    const nextColumnDay = Math.ceil((column + 1 - origin) / pixelsPerDay);
+    const column = Math.floor(xOrigin + days[index]! * pixelsPerDay);
+    const nextColumnDay = Math.ceil((column + 1 - xOrigin) / pixelsPerDay);
     let minIndex = index;
     let maxIndex = index;
     let minValue = observations[index]!.value;

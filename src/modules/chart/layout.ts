@@ -1,7 +1,8 @@
-import { groups, max } from "d3-array";
+import { extent, groups, max } from "d3-array";
 import { scaleLinear, type ScaleLinear } from "d3-scale";
+import type { SeriesRef } from "../api/types";
 import type { DecimalSeparator } from "../format/number";
-import { PERIOD_DAY_COUNTS } from "./days";
+import { PERIOD_DAY_COUNTS, type EpochDay } from "./days";
 import type { ChartModel, SeriesTrace } from "./model";
 import { buildBarsShape, buildLineShape, type BarsShape, type LineShape, type Scales } from "./shapes";
 import { estimateTextWidth } from "./textWidth";
@@ -65,6 +66,16 @@ export interface ChartLayout {
 
 type UnitGroup = [unit: string, traces: SeriesTrace[]];
 
+export function countUnits(seriesList: SeriesRef[]): number {
+  return new Set(seriesList.map((series) => series.baseUnit)).size;
+}
+
+/** Returns the height of the first panel with which all panels together are `totalHeight` high. */
+export function fitPanelHeight(seriesList: SeriesRef[], totalHeight: number): number {
+  const furtherPanelCount = Math.max(countUnits(seriesList) - AXES_IN_FIRST_PANEL, 0);
+  return Math.floor(totalHeight / (1 + furtherPanelCount * FURTHER_PANEL_HEIGHT_RATIO));
+}
+
 function groupIntoPanels(traces: SeriesTrace[]): UnitGroup[][] {
   const visibleTraces = traces.filter((trace) => trace.segments.length > 0);
   const unitGroups = groups(visibleTraces, (trace) => trace.series.baseUnit);
@@ -79,6 +90,13 @@ function getAmountExtent(traces: SeriesTrace[], includesZero: boolean): AmountEx
   if (includesZero) amounts.push(0);
   const resolution = Math.min(...traces.map(({ series }) => 10 ** (series.unitMultiplier - series.decimals)));
   return { min: Math.min(...amounts), max: Math.max(...amounts), resolution };
+}
+
+function getDayDomain(traces: SeriesTrace[], isBarChart: boolean): [EpochDay, EpochDay] {
+  const segmentEnds = traces.flatMap(({ segments }) => segments.flatMap(({ days }) => [days[0]!, days.at(-1)!]));
+  const [firstDay = 0, lastDay = 0] = extent(segmentEnds);
+  const paddingDays = isBarChart ? PERIOD_DAY_COUNTS.A / 2 : 0;
+  return [firstDay - paddingDays, lastDay + paddingDays];
 }
 
 function buildPanelFrame(
@@ -124,22 +142,18 @@ function buildMarks({ axes }: PanelFrame, xScale: Scales["xScale"], isBarChart: 
   });
 }
 
-export function layoutChart(
-  { traces, timeline, highestFrequency, isBarChart }: ChartModel,
-  options: LayoutOptions,
-): ChartLayout {
+export function layoutChart({ traces, highestFrequency, isBarChart }: ChartModel, options: LayoutOptions): ChartLayout {
   const { width, fontSize } = options;
-  const hasAxisTitles = new Set(traces.map(({ series }) => series.baseUnit)).size > 1;
+  const hasAxisTitles = countUnits(traces.map(({ series }) => series)) > 1;
   const frames = groupIntoPanels(traces).map((unitGroups, index) => {
     const height = Math.round(options.height * (index === 0 ? 1 : FURTHER_PANEL_HEIGHT_RATIO));
     return buildPanelFrame(unitGroups, { ...options, height }, { hasAxisTitles, isBarChart });
   });
 
-  const paddingDays = isBarChart ? PERIOD_DAY_COUNTS.A / 2 : 0;
-  const xScale = scaleLinear(
-    [(timeline[0] ?? 0) - paddingDays, (timeline.at(-1) ?? 0) + paddingDays],
-    [measureMargin(frames, "left", fontSize), width - measureMargin(frames, "right", fontSize)],
-  );
+  const xScale = scaleLinear(getDayDomain(traces, isBarChart), [
+    measureMargin(frames, "left", fontSize),
+    width - measureMargin(frames, "right", fontSize),
+  ]);
   return {
     width,
     fontSize,

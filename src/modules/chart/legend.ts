@@ -4,6 +4,7 @@ import { formatPeriod } from "../format/date";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
 import { findLatestPair } from "../series/observations";
 import { parsePeriod } from "../series/period";
+import { countUnits } from "./layout";
 import type { Readout } from "./readout";
 
 export interface LegendEntry {
@@ -29,7 +30,7 @@ export function describePeriod(series: DisplayedSeries, { period }: Observation)
 }
 
 export function buildLegendEntries({ seriesList }: SelectionData, readout: Readout | null): LegendEntry[] {
-  const hasMixedUnits = seriesList.some((series) => series.baseUnit !== seriesList[0]?.baseUnit);
+  const hasMixedUnits = countUnits(seriesList) > 1;
   return seriesList.map((series, index) => {
     const observation = readout?.observations[index] ?? null;
     return {

@@ -45,7 +45,7 @@ function renderAxisTitle(layout: ChartLayout, panel: Panel, axis: ValueAxis, { c
     .flatMap(({ series }) => colorByKey.get(series.key) ?? [])
     .map((color, index) => {
       const { x } = alignToSide(axis, width, SWATCH_RADIUS + index * SWATCH_SPACING);
-      return renderDot([x, fontSize], SWATCH_RADIUS, color);
+      return renderDot({ x, y: fontSize }, SWATCH_RADIUS, color);
     });
   const inset = swatches.length * SWATCH_SPACING + Math.min(swatches.length, 1) * 2;
   const title = truncateToWidth(axis.unit, width / panel.axes.length - inset, fontSize);

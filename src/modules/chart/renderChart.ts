@@ -9,7 +9,7 @@ import { renderAxes, type ChartPalette } from "./renderAxes";
 import { renderArea, renderBars, renderLine } from "./renderShapes";
 import { assignSeriesColors } from "./seriesColors";
 
-const STROKE_WIDTHS = { regular: 2, dense: 1.6, muted: 1 };
+const STROKE_WIDTHS = { regular: 2, dense: 1.6, muted: 1.2 };
 
 export interface ChartImage {
   /** An `<svg>` element, for `SvgXml` or for inline use in HTML. */

@@ -1,10 +1,9 @@
-import { area, curveLinear, curveStepAfter, line, type CurveFactory } from "d3-shape";
 import { renderElement } from "./markup";
 import type { BarsShape, LineShape, Point } from "./shapes";
 
-const PATH_DECIMALS = 1;
 const DOT_RADIUS_RATIO = 1.3;
 const LATEST_DOT_RADIUS_RATIO = 1.75;
+const MIN_AREA_GAP = 2;
 const EARLIER_BAR_OPACITY = 0.62;
 const PROJECTED_BAR_OPACITY = 0.14;
 const MAX_BAR_RADIUS = 3;
@@ -40,27 +39,32 @@ interface BarStyle {
   marksLatest: boolean;
 }
 
-function getCurve({ isStepped }: LineShape): CurveFactory {
-  return isStepped ? curveStepAfter : curveLinear;
+/** Concatenates directly, because d3-shape's generators are markedly slower without a JIT. */
+function buildPath(points: Point[], { isStepped }: LineShape): string {
+  let path = "";
+  for (const { x, y } of points) {
+    if (path === "") path = `M${x},${y}`;
+    else path += isStepped ? `H${x}V${y}` : `L${x},${y}`;
+  }
+  return path;
 }
 
-export function renderDot([cx, cy]: Point, radius: number, color: string): string {
-  return renderElement("circle", { cx, cy, r: radius, fill: color });
+export function renderDot({ x, y }: Point, radius: number, color: string): string {
+  return renderElement("circle", { cx: x, cy: y, r: radius, fill: color });
 }
 
 /** Draws the actual or the projected segments of `shape`: the lines as one path, and isolated values as dots. */
 function renderSegments(shape: LineShape, isProjection: boolean, { color, strokeWidth }: LineStyle): string {
-  const buildPath = line().curve(getCurve(shape)).digits(PATH_DECIMALS);
   const segments = shape.segments.filter((segment) => segment.isProjection === isProjection);
   const stroke = { stroke: color, "stroke-width": strokeWidth };
   const dots = segments
     .flatMap(({ points }) => (points.length === 1 ? points : []))
-    .map(([cx, cy]) =>
+    .map(({ x, y }) =>
       isProjection
-        ? renderElement("circle", { cx, cy, r: strokeWidth * DOT_RADIUS_RATIO, fill: "none", ...stroke })
-        : renderDot([cx, cy], strokeWidth * DOT_RADIUS_RATIO, color),
+        ? renderElement("circle", { cx: x, cy: y, r: strokeWidth * DOT_RADIUS_RATIO, fill: "none", ...stroke })
+        : renderDot({ x, y }, strokeWidth * DOT_RADIUS_RATIO, color),
     );
-  const path = segments.map(({ points }) => (points.length > 1 ? buildPath(points) : "")).join("");
+  const path = segments.map(({ points }) => (points.length > 1 ? buildPath(points, shape) : "")).join("");
   const pathElement = renderElement("path", {
     d: path,
     fill: "none",
@@ -80,12 +84,21 @@ export function renderLine(shape: LineShape, style: LineStyle): string {
   return renderSegments(shape, false, style) + renderSegments(shape, true, style) + latestDot;
 }
 
+/** Joins the actual segments across gaps that are so narrow that they would show only as streaks in the fill. */
+function getAreaOutlines({ segments }: LineShape): Point[][] {
+  const outlines: Point[][] = [];
+  for (const { points } of segments.filter((segment) => !segment.isProjection)) {
+    const outline = outlines.at(-1);
+    if (outline && points[0]!.x - outline.at(-1)!.x < MIN_AREA_GAP) outline.push(...points);
+    else outlines.push([...points]);
+  }
+  return outlines.filter((points) => points.length > 1);
+}
+
 export function renderArea(shape: LineShape, style: AreaStyle): string {
   const { gradientId, top, bottom, baseline, edgeFill, baselineFill } = style;
-  const buildPath = area().curve(getCurve(shape)).y0(baseline).digits(PATH_DECIMALS);
-  const path = shape.segments
-    .filter(({ points, isProjection }) => points.length > 1 && !isProjection)
-    .map(({ points }) => buildPath(points))
+  const path = getAreaOutlines(shape)
+    .map((points) => `${buildPath(points, shape)}V${baseline}H${points[0]!.x}Z`)
     .join("");
   if (path === "") return "";
 

@@ -1,8 +1,15 @@
 import type { ScaleLinear } from "d3-scale";
+import type { EpochDay } from "./days";
 import { selectColumnExtremes, selectSteps } from "./downsample";
 import type { Trace } from "./trace";
 
-export type Point = [x: number, y: number];
+/** Coordinates are rounded to a tenth of a pixel, which keeps paths short. */
+const STEPS_PER_PIXEL = 10;
+
+export interface Point {
+  x: number;
+  y: number;
+}
 
 export interface Scales {
   xScale: ScaleLinear<number, number>;
@@ -21,14 +28,26 @@ export interface BarsShape {
   kind: "bars";
   barWidth: number;
   /** `x` is the centre of a bar, and `y` its end away from zero. */
-  bars: { x: number; y: number; isProjection: boolean }[];
+  bars: (Point & { isProjection: boolean })[];
+}
+
+function getSlope(scale: ScaleLinear<number, number>): number {
+  const [start = 0, end = 0] = scale.domain();
+  return start === end ? 0 : (scale(end) - scale(start)) / (end - start);
 }
 
 export function buildLineShape(trace: Trace, { xScale, yScale }: Scales, isStepped: boolean): LineShape {
+  // Without a JIT, a call to a d3 scale costs several times more than its arithmetic.
+  const [xOrigin, yOrigin] = [xScale(0), yScale(0)];
+  const [xSlope, ySlope] = [getSlope(xScale), getSlope(yScale)];
+  const toPoint = (day: EpochDay, value: number): Point => ({
+    x: Math.round((xOrigin + day * xSlope) * STEPS_PER_PIXEL) / STEPS_PER_PIXEL,
+    y: Math.round((yOrigin + value * ySlope) * STEPS_PER_PIXEL) / STEPS_PER_PIXEL,
+  });
   const segments = trace.segments.map((segment) => {
     const { days, observations, isProjection } = segment;
-    const indices = isStepped ? selectSteps(segment) : selectColumnExtremes(segment, xScale);
-    const points = indices.map((index): Point => [xScale(days[index]!), yScale(observations[index]!.value)]);
+    const indices = isStepped ? selectSteps(segment) : selectColumnExtremes(segment, xOrigin, xSlope);
+    const points = indices.map((index) => toPoint(days[index]!, observations[index]!.value));
     return { points, isProjection };
   });
   return { kind: "line", isStepped, segments };

@@ -10,6 +10,8 @@ const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 6, ...[1, 2, 5, 10, 20, 50, 100, 500].map((yearCount) => yearCount * 12)];
 const STEP_DAY_COUNTS = [...DAY_STEPS, ...MONTH_STEPS.map((monthCount) => monthCount * PERIOD_DAY_COUNTS.M)];
 const FIRST_MONDAY = toEpochDay("1970-01-05");
+/** A longer axis is labelled with years only. */
+const MAX_SUBANNUAL_SPAN_DAYS = 3 * PERIOD_DAY_COUNTS.A;
 const MIN_LABEL_GAP_EM = 1.4;
 
 export interface TimeTick {
@@ -54,29 +56,35 @@ function listRoundPeriods(stepDayCount: number, [start = 0, end = 0]: EpochDay[]
   return monthIndices.map((monthIndex) => toPeriod(monthIndex, monthCount >= 12 ? "A" : frequency));
 }
 
-function isYearStart(period: string): boolean {
-  return parsePeriod(period).start.endsWith("-01-01");
+function isFirstPeriodOfYear(period: string): boolean {
+  const { start, frequency } = parsePeriod(period);
+  return frequency !== "D" && start.endsWith("-01-01");
 }
 
-/** Names the year once where it can: "Jul, Oct, 2027, Apr". */
-function formatTickLabel(period: string, periods: string[]): string {
-  const label = formatPeriod(period);
-  const canOmitYear = periods.length > 1 && (periods.some(isYearStart) || parsePeriod(period).frequency === "D");
-  if (!canOmitYear) return label;
-  return isYearStart(period) ? period.slice(0, 4) : label.slice(0, -" yyyy".length);
+/** Names each year once, as in "Jul, Oct, 2027, Apr" or "Apr 2026, Jul, Oct", unless labels would then repeat. */
+function formatTickLabels(periods: string[]): string[] {
+  const hasYearTick = periods.some(isFirstPeriodOfYear);
+  const shortLabels = periods.map((period, index) => {
+    const year = period.slice(0, 4);
+    if (isFirstPeriodOfYear(period)) return year;
+    const isYearNamed = hasYearTick || periods[index - 1]?.startsWith(year);
+    return isYearNamed ? formatPeriod(period).replace(` ${year}`, "") : formatPeriod(period);
+  });
+  return periods.length > 1 && new Set(shortLabels).size === periods.length ? shortLabels : periods.map(formatPeriod);
 }
 
 function buildTicksAtStep(stepDayCount: number, { xScale, frequency, chartWidth, fontSize }: TimeAxis): TimeTick[] {
   const [start = 0, end = 0] = xScale.domain();
   // A tick stands under the first observation of its period.
   const getTickDay = (period: string): EpochDay => getPeriodCenter({ start: parsePeriod(period).start, frequency });
-  return listRoundPeriods(stepDayCount, [start, end], frequency)
-    .filter((period) => start <= getTickDay(period) && getTickDay(period) <= end)
-    .map((period, _, periods) => {
-      const label = formatTickLabel(period, periods);
-      const halfWidth = estimateTextWidth(label, fontSize) / 2;
-      return { label, x: Math.min(Math.max(xScale(getTickDay(period)), halfWidth), chartWidth - halfWidth) };
-    });
+  const periods = listRoundPeriods(stepDayCount, [start, end], frequency).filter(
+    (period) => start <= getTickDay(period) && getTickDay(period) <= end,
+  );
+  return formatTickLabels(periods).map((label, index) => {
+    const x = xScale(getTickDay(periods[index]!));
+    const halfWidth = estimateTextWidth(label, fontSize) / 2;
+    return { label, x: Math.min(Math.max(x, halfWidth), chartWidth - halfWidth) };
+  });
 }
 
 function hasCollision(ticks: TimeTick[], fontSize: number): boolean {
@@ -90,7 +98,8 @@ function hasCollision(ticks: TimeTick[], fontSize: number): boolean {
 export function buildTimeTicks(axis: TimeAxis): TimeTick[] {
   const [start = 0, end = 0] = axis.xScale.domain();
   const maxTickCount = axis.chartWidth / (3 * axis.fontSize);
-  const minStepDayCount = Math.max((end - start) / maxTickCount, PERIOD_DAY_COUNTS[axis.frequency]);
+  const finestFrequency = end - start > MAX_SUBANNUAL_SPAN_DAYS ? "A" : axis.frequency;
+  const minStepDayCount = Math.max((end - start) / maxTickCount, PERIOD_DAY_COUNTS[finestFrequency]);
   for (const stepDayCount of STEP_DAY_COUNTS.filter((dayCount) => dayCount >= minStepDayCount)) {
     const ticks = buildTicksAtStep(stepDayCount, axis);
     if (!hasCollision(ticks, axis.fontSize)) return ticks;

@@ -25,58 +25,65 @@ interface TraceOptions {
   centerByPeriod: Map<string, EpochDay>;
 }
 
-interface IndexRange {
-  firstIndex: number;
-  lastIndex: number;
-  isProjection: boolean;
-}
-
 function addPeriod(centerByPeriod: Map<string, EpochDay>, period: string): EpochDay {
   const day = getPeriodCenter(parsePeriod(period));
   centerByPeriod.set(period, day);
   return day;
 }
 
+/** Splits a segment where projections start or end. Each part starts at the last point of the one before. */
+function splitAtProjections(segment: Segment, projectionCutoff: IsoDate): Segment[] {
+  const parts: Segment[] = [];
+  segment.observations.forEach((observation, index) => {
+    const isProjected = isProjection(observation, projectionCutoff);
+    let part = parts.at(-1);
+    if (part?.isProjection !== isProjected) {
+      const [observations, days] = [part?.observations.slice(-1) ?? [], part?.days.slice(-1) ?? []];
+      part = { observations, days, isProjection: isProjected };
+      parts.push(part);
+    }
+    part.observations.push(observation);
+    part.days.push(segment.days[index]!);
+  });
+  return parts;
+}
+
 /**
  * Splits `observations` at nulls, at absent periods, and where projections start or end.
- * The loop visits every observation of a chart, so it allocates nothing per observation.
+ * The inner loop visits every observation of a chart, so it does as little as it can.
  */
 export function buildTrace(observations: Observation[], { today, maxGapDays, centerByPeriod }: TraceOptions): Trace {
   const projectionCutoff = getProjectionCutoff(today);
-  // Up to this index no period lies in the future, so the loop needs to check only the status.
-  const lastActualIndex = observations.findLastIndex((observation) => !isProjection(observation, projectionCutoff));
-  const days = new Array<EpochDay>(observations.length);
-  const ranges: IndexRange[] = [];
-  let range: IndexRange | undefined;
-  let previousDay: EpochDay | null = null;
+  const observationCount = observations.length;
+  const days = new Array<EpochDay>(observationCount);
+  const segments: Segment[] = [];
   let minValue = Infinity;
   let maxValue = -Infinity;
 
-  for (let index = 0; index < observations.length; index++) {
-    const { period, value, status } = observations[index]!;
-    if (value === null) {
-      previousDay = null;
+  let index = 0;
+  while (index < observationCount) {
+    if (observations[index]!.value === null) {
+      index++;
       continue;
     }
-    const day = centerByPeriod.get(period) ?? addPeriod(centerByPeriod, period);
-    const isJoined = previousDay !== null && day - previousDay <= maxGapDays;
-    const isProjected = index > lastActualIndex || status === "F";
-    if (!isJoined || range?.isProjection !== isProjected) {
-      range = { firstIndex: isJoined ? index - 1 : index, lastIndex: index, isProjection: isProjected };
-      ranges.push(range);
+    const startIndex = index;
+    let lastJoinableDay = Infinity;
+    let hasForecast = false;
+    for (; index < observationCount; index++) {
+      const { period, value, status } = observations[index]!;
+      if (value === null) break;
+      const day = centerByPeriod.get(period) ?? addPeriod(centerByPeriod, period);
+      if (day > lastJoinableDay) break;
+      days[index] = day;
+      lastJoinableDay = day + maxGapDays;
+      if (status === "F") hasForecast = true;
+      if (value < minValue) minValue = value;
+      if (value > maxValue) maxValue = value;
     }
-    range.lastIndex = index;
-    days[index] = previousDay = day;
-    if (value < minValue) minValue = value;
-    if (value > maxValue) maxValue = value;
+    const values = observations.slice(startIndex, index) as ValuedObservation[];
+    const segment = { observations: values, days: days.slice(startIndex, index), isProjection: false };
+    const hasProjection = hasForecast || isProjection(values.at(-1)!, projectionCutoff);
+    segments.push(...(hasProjection ? splitAtProjections(segment, projectionCutoff) : [segment]));
   }
-  return { segments: sliceSegments(observations, days, ranges), minValue, maxValue };
-}
-
-function sliceSegments(observations: Observation[], days: EpochDay[], ranges: IndexRange[]): Segment[] {
-  return ranges.map((range) => ({
-    observations: observations.slice(range.firstIndex, range.lastIndex + 1) as ValuedObservation[],
-    days: days.slice(range.firstIndex, range.lastIndex + 1),
-    isProjection: range.isProjection,
-  }));
+  return { segments, minValue, maxValue };
 }

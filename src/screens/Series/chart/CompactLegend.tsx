@@ -36,7 +36,7 @@ export function CompactLegend({ legend, columnCount }: CompactLegendProps): Reac
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 6 },
-  cell: { paddingRight: 4 },
+  cell: { maxWidth: 220, paddingRight: 4 },
   row: { flexDirection: "row", alignItems: "center", gap: 5 },
   text: { flex: 1 },
 });

@@ -2,12 +2,12 @@ import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { SourceNote } from "../../../components/DataOriginText";
 import { IconButton } from "../../../components/IconButton";
-import { Text } from "../../../components/Text";
 import { useMeasuredSize } from "../../../components/useMeasuredSize";
 import type { DataOrigin } from "../../../modules/api/types";
+import { fitPanelHeight } from "../../../modules/chart/layout";
 import type { Readout } from "../../../modules/chart/readout";
-import { formatTimestamp } from "../../../modules/format/date";
 import { createStylesHook } from "../../../theme/createStylesHook";
 import { SPACING } from "../../../theme/metrics";
 import { RangePicker } from "../range/RangePicker";
@@ -19,7 +19,7 @@ import { FullScreenHeadline } from "./FullScreenHeadline";
 import { useLandscapeMode } from "./useLandscapeMode";
 import { useLegend } from "./useLegend";
 
-const MIN_CHART_HEIGHT = 140;
+const MIN_CHART_HEIGHT = 130;
 const MIN_LEGEND_COLUMN_WIDTH = 110;
 
 interface FullScreenChartProps extends SelectionProps {
@@ -58,7 +58,7 @@ export function FullScreenChart({
         <Chart
           data={data}
           legend={legend}
-          height={Math.max(chartArea.height, MIN_CHART_HEIGHT)}
+          height={Math.max(fitPanelHeight(data.seriesList, chartArea.height), MIN_CHART_HEIGHT)}
           hasReadout={readout !== null}
           onReadoutChange={setReadout}
         />
@@ -67,9 +67,7 @@ export function FullScreenChart({
         <View style={styles.rangePicker}>
           <RangePicker {...selectionProps} />
         </View>
-        <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.source}>
-          {`Source: ${origin.sourceName}\nFetched ${formatTimestamp(origin.fetchedAt)}`}
-        </Text>
+        <SourceNote origin={origin} />
       </View>
     </SafeAreaView>
   );
@@ -79,7 +77,13 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, gap: 4, paddingHorizontal: SPACING.screen, paddingVertical: 8, backgroundColor: colors.surface },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, marginRight: -SPACING.gap },
   chartArea: { flex: 1 },
-  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.screen, rowGap: 6 },
-  rangePicker: { flexGrow: 1, flexBasis: 280 },
-  source: { flexGrow: 1, flexBasis: 220, textAlign: "right" },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.screen,
+    rowGap: 6,
+  },
+  rangePicker: { flexGrow: 1, flexBasis: 280, maxWidth: 460 },
 }));

@@ -16,7 +16,6 @@ const SHORTCUTS = [
   { label: "1 month", monthCount: 1 },
   { label: "6 months", monthCount: 6 },
   { label: "2 years", monthCount: 24 },
-  { label: "20 years", monthCount: 240 },
 ];
 
 interface CustomRangeFormProps {
