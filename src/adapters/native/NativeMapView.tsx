@@ -28,6 +28,15 @@ const INITIAL_REGION = {
   latitudeDelta: EU_BOUNDS.north - EU_BOUNDS.south,
 };
 
+// A fixed camera leaves every drag to the page's scroll view.
+const FIXED_CAMERA_PROPS = {
+  scrollEnabled: false,
+  zoomEnabled: false,
+  zoomControlEnabled: false,
+  rotateEnabled: false,
+  pitchEnabled: false,
+};
+
 const ShapePolygons = memo(function ShapePolygons({
   id,
   geometry,
@@ -72,13 +81,7 @@ function PolygonMapView({ drawing, height, onSelectCountry }: MapViewProps): Rea
       mapType="none"
       initialRegion={INITIAL_REGION}
       onMapReady={fitToEu}
-      // A fixed camera leaves every drag to the page's scroll view.
-      scrollEnabled={false}
-      zoomEnabled={false}
-      zoomControlEnabled={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
+      {...FIXED_CAMERA_PROPS}
       // A polygon's own onPress has no hit slop and fires in addition to this one, so no polygon is tappable.
       onPress={({ nativeEvent: { coordinate } }) =>
         onSelectCountry(findCountryCode([coordinate.longitude, coordinate.latitude]))

@@ -1,6 +1,6 @@
 import { greatest } from "d3-array";
+import type { SeriesRef } from "../api/types";
 import { formatPeriod } from "../format/date";
-import type { FigureFormat } from "../format/figure";
 import { roundToDecimals } from "../format/number";
 import { joinParts } from "../format/text";
 import type { SelectionData } from "../selection/selectionData";
@@ -13,8 +13,8 @@ import { buildRanking, type RankingRow } from "./ranking";
 export interface Choropleth extends Pick<MapValues, "period" | "periodKind"> {
   /** Such as "% of GDP · 27 EU countries · latest, Q2 2026". */
   caption: string;
-  format: FigureFormat;
-  baseUnit: string;
+  /** The country series with the most decimals. Its unit and frequency are those of all. */
+  format: SeriesRef;
   classes: ValueClass[];
   ranking: RankingRow[];
   /** The EU countries that have no value, with or without a series. */
@@ -24,11 +24,11 @@ export interface Choropleth extends Pick<MapValues, "period" | "periodKind"> {
 /** `mapPeriod` is null for the latest values. Returns null if no EU country has a value in the range. */
 export function buildChoropleth(data: SelectionData, mapPeriod: string | null): Choropleth | null {
   const values = findMapValues(data, mapPeriod);
-  const formatSeries = values && greatest(values.countries, ({ series }) => series.decimals)?.series;
-  if (!formatSeries) return null;
+  const format = values && greatest(values.countries, ({ series }) => series.decimals)?.series;
+  if (!format) return null;
 
   const { period, periodKind, countries, countryCount } = values;
-  const { baseUnit, decimals, isPercentage, unitMultiplier, currency } = formatSeries;
+  const { baseUnit, decimals } = format;
   // Values that read the same must share a class.
   const classes = buildQuantileClasses(
     countries.map(({ observation }) => roundToDecimals(observation.value, decimals)),
@@ -38,8 +38,7 @@ export function buildChoropleth(data: SelectionData, mapPeriod: string | null): 
     period,
     periodKind,
     caption: joinParts(baseUnit, `${countryCount} EU countries`, periodPrefix + formatPeriod(period)),
-    format: { decimals, isPercentage, unitMultiplier, currency },
-    baseUnit,
+    format,
     classes,
     ranking: buildRanking(values, classes, decimals),
     missingCountries: EU_COUNTRIES.filter(({ code }) => !countries.some(({ area }) => area.code === code)),

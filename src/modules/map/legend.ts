@@ -55,7 +55,9 @@ export function formatClassLabels(classes: Interval[], format: FigureFormat, sep
   const exactDecimals = Math.max(format.decimals + exponent, 0);
   const scaleValue = (value: number): number => roundToDecimals(value / 10 ** exponent, exactDecimals);
   const scaleInterval = ({ min, max }: Interval): Interval => ({ min: scaleValue(min), max: scaleValue(max) });
-  const decimals = findDecimals(classes.map(scaleInterval), exactDecimals);
+  // A class of one value shows that value, and the other labels match its decimals.
+  const isExact = !abbreviation && classes.some(({ min, max }) => min === max);
+  const decimals = isExact ? exactDecimals : findDecimals(classes.map(scaleInterval), exactDecimals);
 
   return classes.map((valueClass) => {
     if (valueClass.min === valueClass.max) {

@@ -21,6 +21,7 @@ export function MapArea({ choropleth, selectedCountryCode, onSelectCountry }: Ma
   const height = Math.ceil(DRAWING_SIZE.height * Math.max(width / DRAWING_SIZE.width, 1));
   return (
     <View>
+      <MapCallout choropleth={choropleth} selectedCountryCode={selectedCountryCode} />
       <View accessible role="img" aria-label="Map of the EU. The ranking below lists the figure of each country.">
         <View aria-hidden>
           <MapView
@@ -30,7 +31,6 @@ export function MapArea({ choropleth, selectedCountryCode, onSelectCountry }: Ma
           />
         </View>
       </View>
-      <MapCallout choropleth={choropleth} selectedCountryCode={selectedCountryCode} />
     </View>
   );
 }

@@ -48,7 +48,7 @@ function CountryValue({ choropleth, country }: { choropleth: Choropleth; country
   );
 }
 
-/** Floats over the North Atlantic. Large text would cover countries there, so it then follows the map instead. */
+/** Floats over the North Atlantic. Large text would cover countries there, so it then goes above the map. */
 export function MapCallout({ choropleth, selectedCountryCode }: MapCalloutProps): ReactElement {
   const styles = useStyles();
   const isStacked = useLayoutClass() === "stacked";
@@ -73,6 +73,7 @@ const useStyles = createStylesHook((colors) => ({
   callout: { paddingHorizontal: 12, paddingVertical: 9 },
   floating: {
     position: "absolute",
+    zIndex: 1,
     top: SPACING.gap,
     left: SPACING.gap,
     maxWidth: "50%",

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     paddingBottom: 3,
   },
   entry: { flexGrow: 1, flexBasis: 0, gap: 4 },
-  stackedEntry: { flexBasis: "40%" },
+  stackedEntry: { flexGrow: 0, flexBasis: "49%" },
   label: { textAlign: "center" },
 });

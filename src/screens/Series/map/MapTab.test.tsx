@@ -1,11 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { pressControl, setUpApp } from "../../../../tests/support/appHarness";
 
+const INFLATION_QUERY = "key=HICP.M.AT+DE+U2.N.000000.4D0.ANR";
+
 const app = setUpApp();
 
-async function openMap(extraQuery = "") {
+async function openMap(query = INFLATION_QUERY) {
   await app.start();
-  await app.openLink(`eurogauge://series?key=HICP.M.AT+DE+U2.N.000000.4D0.ANR&view=map${extraQuery}`);
+  await app.openLink(`eurogauge://series?view=map&${query}`);
 }
 
 async function adjustPeriod(actionName) {
@@ -45,8 +47,16 @@ it("returns to the latest values at the slider's end", async () => {
   expect(screen.getByText("% year on year · 2 EU countries · latest, Dec 2026")).toBeOnTheScreen();
 });
 
+it("says when the countries have had no new figures for a long time", async () => {
+  app.currentTime = new Date(2027, 11, 1).getTime();
+
+  await openMap();
+
+  expect(await screen.findByText("No new figures since Dec 2026")).toBeOnTheScreen();
+});
+
 it("keeps the range picker usable when the range is empty", async () => {
-  await openMap("&start=1990-01-01&end=1990-12-31");
+  await openMap(`${INFLATION_QUERY}&start=1990-01-01&end=1990-12-31`);
   await screen.findByText("No data for this selection.");
 
   fireEvent.press(screen.getByText("5Y"));

@@ -1,6 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useAdapters } from "../../../adapters/AdaptersContext";
 import { RowGroup } from "../../../components/Card";
+import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
 import { EmptyState } from "../../../components/EmptyState";
 import { NO_DATA_TITLE } from "../../../components/LoadStateView";
 import { buildChoropleth } from "../../../modules/map/choropleth";
@@ -55,6 +56,7 @@ export function MapTab({ period, onPeriodChange, onRevealMap, ...selectionProps 
       </>
     );
   }
+  const isLatest = choropleth.periodKind === "latest";
   return (
     <>
       <RowGroup>
@@ -64,11 +66,12 @@ export function MapTab({ period, onPeriodChange, onRevealMap, ...selectionProps 
           <PeriodSlider
             periods={periods}
             period={choropleth.period}
-            isLatest={choropleth.periodKind === "latest"}
+            isLatest={isLatest}
             onChange={(selectedPeriod) => onPeriodChange(selectedPeriod === latestPeriod ? null : selectedPeriod)}
           />
         )}
       </RowGroup>
+      {isLatest && <DiscontinuedNote series={choropleth.format} latestPeriod={choropleth.period} />}
       <Ranking
         choropleth={deferredChoropleth ?? choropleth}
         selectedCountryCode={selectedCountryCode}

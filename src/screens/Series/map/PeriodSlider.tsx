@@ -80,8 +80,8 @@ export function PeriodSlider({ periods, period, isLatest, onChange }: PeriodSlid
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: SPACING.card },
-  track: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, paddingHorizontal: SPACING.card },
+  track: { flexGrow: 1, flexBasis: 120 },
   slider: { height: MIN_TOUCH_SIZE },
-  label: { textAlign: "right" },
+  label: { marginLeft: "auto", textAlign: "right" },
 });

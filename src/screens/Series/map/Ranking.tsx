@@ -19,7 +19,7 @@ interface RankingProps {
 
 /** Holds every figure of the map as text, so it is also the map's alternative for screen readers. */
 export const Ranking = memo(function Ranking({
-  choropleth: { ranking, format, baseUnit, period, missingCountries },
+  choropleth: { ranking, format, period, missingCountries },
   selectedCountryCode,
   onSelectCountry,
 }: RankingProps): ReactElement {
@@ -41,7 +41,7 @@ export const Ranking = memo(function Ranking({
         title="Ranking"
         trailing={
           <Text variant="small" color="textMuted">
-            {joinParts(baseUnit, formatPeriod(period), sharedNote)}
+            {joinParts(format.baseUnit, formatPeriod(period), sharedNote)}
           </Text>
         }
       />
