@@ -1,19 +1,15 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { pressControl } from "./appHarness";
+import { enterText, pressControl } from "./appHarness";
 
 export async function pressSheetButton(sheetTitle: string, name: string) {
   const sheet = within(await screen.findByLabelText(sheetTitle));
   await act(async () => fireEvent.press(sheet.getByRole("button", { name })));
 }
 
-export async function enterName(name: string) {
-  fireEvent.changeText(await screen.findByLabelText("Name"), name);
-}
-
 /** Starts on the Series view. */
 export async function saveSelectionAs(name: string) {
   await pressControl("button", "Save");
-  await enterName(name);
+  await enterText("Name", name);
   await pressSheetButton("Save selection", "Save");
 }
 

@@ -2,7 +2,7 @@ import { least } from "d3-array";
 import * as v from "valibot";
 import type { Series, SeriesRef } from "../api/types";
 import { selectionSchema } from "../selection/selection";
-import { matchesKeyPattern } from "../series/keys";
+import { findUnresolvedKeys, matchesKeyPattern } from "../series/keys";
 import { findLatestPair } from "../series/observations";
 import type { IsoDate } from "../series/period";
 
@@ -30,15 +30,11 @@ export function filterSeriesByKeys<Item extends SeriesRef>(seriesList: Item[], s
   return [...new Set(seriesKeys.flatMap((key) => seriesList.filter((series) => matchesKeyPattern(series.key, key))))];
 }
 
-export function findUnresolvedKeys(seriesList: SeriesRef[], seriesKeys: string[]): string[] {
-  return seriesKeys.filter((key) => !seriesList.some((series) => matchesKeyPattern(series.key, key)));
-}
-
 export function getOldestFetchTime(seriesList: { fetchedAt: string }[]): string | null {
   return least(seriesList, (series) => Date.parse(series.fetchedAt))?.fetchedAt ?? null;
 }
 
-export function getLatestPeriodByKey(seriesList: Series[], today: IsoDate): Record<string, string> {
+function getLatestPeriodByKey(seriesList: Series[], today: IsoDate): Record<string, string> {
   return Object.fromEntries(
     seriesList.flatMap(({ key, observations }) => {
       const latestPair = findLatestPair(observations, today);

@@ -1,12 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildSavedSelection, encodeStoredState } from "../../../dev/fixtures/savedSelections";
-import { openMenuItem, pressControl, setUpApp, USD_KEY } from "../../../tests/support/appHarness";
-import {
-  enterName,
-  pressSelectionAction,
-  pressSheetButton,
-  saveSelectionAs,
-} from "../../../tests/support/savedSelectionSteps";
+import { enterText, openMenuItem, pressControl, setUpApp, USD_KEY } from "../../../tests/support/appHarness";
+import { pressSelectionAction, pressSheetButton, saveSelectionAs } from "../../../tests/support/savedSelectionSteps";
 import { failStorageMethod, STORAGE_KEY } from "../../../tests/support/storeHarness";
 
 const app = setUpApp();
@@ -64,7 +59,7 @@ describe("the list", () => {
     await openList();
 
     await pressSelectionAction("USD rate", "Rename");
-    await enterName("<b>x</b>");
+    await enterText("Name", "<b>x</b>");
     await pressControl("button", "Save name");
 
     expect(await screen.findByRole("button", { name: "<b>x</b>" })).toBeOnTheScreen();
@@ -105,7 +100,7 @@ describe("the Save sheet", () => {
 
   it("keeps the typed name after a dismissal", async () => {
     await pressControl("button", "Save");
-    await enterName("Dollar for the report");
+    await enterText("Name", "Dollar for the report");
 
     fireEvent(screen.getByLabelText("Save selection"), "accessibilityEscape");
     expect(screen.queryByLabelText("Name")).toBeNull();

@@ -2,13 +2,9 @@ import { least } from "d3-array";
 import { useMemo } from "react";
 import type { RequestFailure } from "../../modules/api/client";
 import type { LatestSeries, Series } from "../../modules/api/types";
-import {
-  filterSeriesByKeys,
-  findUnresolvedKeys,
-  getOldestFetchTime,
-  type SavedSelection,
-} from "../../modules/saved/savedSelection";
+import { filterSeriesByKeys, getOldestFetchTime, type SavedSelection } from "../../modules/saved/savedSelection";
 import { pickFigure, pickTransformedFigure, type SelectionFigure } from "../../modules/saved/selectionFigure";
+import { findUnresolvedKeys } from "../../modules/series/keys";
 import { useToday } from "../../store/hooks";
 import { useResources, type LoadState, type Resources } from "../../store/resources/useResources";
 

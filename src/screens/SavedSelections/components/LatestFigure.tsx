@@ -12,12 +12,10 @@ import { formatPeriod } from "../../../modules/format/date";
 import { joinParts } from "../../../modules/format/text";
 import { getNotableStatusLabel } from "../../../modules/series/status";
 import { SPACING } from "../../../theme/metrics";
-import { useLayoutClass } from "../../../theme/useLayoutClass";
 import type { FigureState } from "../useSelectionFigures";
 
 const NO_BREAK_SPACE = "\u00A0";
-const SPARKLINE_HEIGHT = 42;
-const SPARKLINE_WIDTHS = { regular: 112, narrow: 72, stacked: "100%" } as const;
+const SPARKLINE_SIZE = { width: 112, height: 38 };
 
 function describeFailure(reason: RequestFailure["reason"]): string {
   if (reason === "no_data") return NO_DATA_TITLE;
@@ -27,7 +25,6 @@ function describeFailure(reason: RequestFailure["reason"]): string {
 }
 
 export function LatestFigure({ figure, failureReason }: Omit<FigureState, "refreshedAt">): ReactElement {
-  const sparklineSize = { width: SPARKLINE_WIDTHS[useLayoutClass()], height: SPARKLINE_HEIGHT };
   if (failureReason) {
     return (
       <Text variant="caption" color="textMuted">
@@ -37,13 +34,13 @@ export function LatestFigure({ figure, failureReason }: Omit<FigureState, "refre
   }
   if (!figure) {
     return (
-      <View style={styles.row}>
-        <View style={[styles.texts, styles.skeletons]}>
-          <Skeleton width={90} height={12} />
-          <Skeleton width={150} height={26} />
-          <Skeleton width={120} height={12} />
+      <View style={styles.skeletons}>
+        <Skeleton width={90} height={12} />
+        <View style={styles.row}>
+          <Skeleton width={130} height={26} />
+          <Skeleton {...SPARKLINE_SIZE} />
         </View>
-        <Skeleton {...sparklineSize} />
+        <Skeleton width={150} height={12} />
       </View>
     );
   }
@@ -57,25 +54,23 @@ export function LatestFigure({ figure, failureReason }: Omit<FigureState, "refre
         {label}
       </Text>
       <View style={styles.row}>
-        <View style={styles.texts}>
-          <View style={styles.value}>
-            <Figure value={latest.value} format={series} variant="figure" />
-            <ChangeBadge format={series} latest={latest.value} previous={previous?.value} />
-          </View>
-          <Text variant="small" color="textMuted">
-            {joinParts(series.baseUnit, periodText, getNotableStatusLabel(latest))}
-          </Text>
-          <DiscontinuedNote series={series} latestPeriod={latest.period} />
+        <View style={styles.value}>
+          <Figure value={latest.value} format={series} variant="figure" />
+          <ChangeBadge format={series} latest={latest.value} previous={previous?.value} />
         </View>
-        <Sparkline series={series} style={sparklineSize} />
+        <Sparkline series={series} style={styles.sparkline} />
       </View>
+      <Text variant="small" color="textMuted">
+        {joinParts(series.baseUnit, periodText, getNotableStatusLabel(latest))}
+      </Text>
+      <DiscontinuedNote series={series} latestPeriod={latest.period} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.gap },
-  texts: { flex: 1, minWidth: "50%" },
-  skeletons: { gap: 6 },
-  value: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACING.gap },
+  skeletons: { gap: 4 },
+  value: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  sparkline: { flexGrow: 1, width: 44, maxWidth: SPARKLINE_SIZE.width, height: SPARKLINE_SIZE.height },
 });
