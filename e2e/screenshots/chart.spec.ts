@@ -39,8 +39,8 @@ test("the custom range", async ({ page, saveScreenshot }) => {
   await expect(page.getByRole("button", { name: "Apply" })).toBeInViewport({ ratio: 1 });
   await saveScreenshot("chart-custom-range");
 
-  await page.getByLabel("End date").fill("1 Jan 2000");
-  await page.getByLabel("End date").blur();
+  await page.getByRole("textbox", { name: "End date" }).fill("1 Jan 2000");
+  await page.getByRole("textbox", { name: "End date" }).blur();
   await expect(page.getByText("The start date is after the end date.")).toBeVisible();
   await saveScreenshot("chart-custom-range-reversed");
 });

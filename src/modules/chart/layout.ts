@@ -11,6 +11,8 @@ import { buildValueTicks, type AmountExtent, type ValueTick } from "./valueTicks
 
 const AXES_IN_FIRST_PANEL = 2;
 const FURTHER_PANEL_HEIGHT_RATIO = 0.65;
+/** Fits an axis title, three value labels and the time labels. */
+const MIN_PANEL_HEIGHT_EM = 8.5;
 const MIN_TICK_SPACING_EM = 2.6;
 const MAX_TICK_INTERVAL_COUNT = 7;
 /** Room for the dot at either end of a line. */
@@ -146,7 +148,8 @@ export function layoutChart({ traces, highestFrequency, isBarChart }: ChartModel
   const { width, fontSize } = options;
   const hasAxisTitles = countUnits(traces.map(({ series }) => series)) > 1;
   const frames = groupIntoPanels(traces).map((unitGroups, index) => {
-    const height = Math.round(options.height * (index === 0 ? 1 : FURTHER_PANEL_HEIGHT_RATIO));
+    const preferredHeight = options.height * (index === 0 ? 1 : FURTHER_PANEL_HEIGHT_RATIO);
+    const height = Math.round(Math.max(preferredHeight, MIN_PANEL_HEIGHT_EM * fontSize));
     return buildPanelFrame(unitGroups, { ...options, height }, { hasAxisTitles, isBarChart });
   });
 

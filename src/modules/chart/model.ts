@@ -1,9 +1,10 @@
-import { ascending, bisectLeft, least } from "d3-array";
+import { bisectLeft, least } from "d3-array";
 import type { Frequency } from "../api/types";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
 import { parsePeriod } from "../series/period";
 import { getMaxGapDays, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
 import { expandEventSeries } from "./eventSeries";
+import { createPeriodTable, type PeriodTable } from "./periodTable";
 import { buildTrace, type Trace } from "./trace";
 
 /** More bars per year would be too thin to read. */
@@ -23,15 +24,11 @@ export interface ChartModel {
 }
 
 /** A period that contains a shorter one is left out, because the read-out of the shorter one includes it. */
-function buildTimeline(centerByPeriod: Map<string, EpochDay>): EpochDay[] {
-  const periodsByFrequency: Record<Frequency, string[]> = { D: [], W: [], M: [], Q: [], H: [], A: [] };
-  centerByPeriod.forEach((_, period) => periodsByFrequency[parsePeriod(period).frequency].push(period));
-
+function buildTimeline({ periods, centers, rowsByFrequency }: PeriodTable): EpochDay[] {
   let timeline: EpochDay[] = [];
-  for (const periods of Object.values(periodsByFrequency)) {
-    const newPeriods = timeline.length === 0 ? periods : periods.filter((period) => !hasDayInPeriod(timeline, period));
-    if (newPeriods.length === 0) continue;
-    timeline = timeline.concat(newPeriods.map((period) => centerByPeriod.get(period)!)).sort(ascending);
+  for (const rows of Object.values(rowsByFrequency)) {
+    const newRows = timeline.length === 0 ? rows : rows.filter((row) => !hasDayInPeriod(timeline, periods[row]!));
+    if (newRows.length > 0) timeline = timeline.concat(newRows.map((row) => centers[row]!)).sort((a, b) => a - b);
   }
   return timeline;
 }
@@ -42,17 +39,17 @@ function hasDayInPeriod(timeline: EpochDay[], period: string): boolean {
 }
 
 export function buildChartModel({ seriesList, interval, today }: SelectionData): ChartModel {
-  const centerByPeriod = new Map<string, EpochDay>();
+  const periodTable = createPeriodTable();
   const traces = seriesList.map((series) => {
     const observations = series.isEventSeries ? expandEventSeries(series, interval, today) : series.observations;
     const maxGapDays = series.isEventSeries ? Infinity : getMaxGapDays(series.frequency);
-    return { series, ...buildTrace(observations, { today, maxGapDays, centerByPeriod }) };
+    return { series, ...buildTrace(observations, { today, maxGapDays, periodTable }) };
   });
   const frequencies = seriesList.map((series) => series.frequency);
   const highestFrequency = least(frequencies, (frequency) => PERIOD_DAY_COUNTS[frequency]) ?? "D";
   return {
     traces,
-    timeline: buildTimeline(centerByPeriod),
+    timeline: buildTimeline(periodTable),
     highestFrequency,
     isBarChart: highestFrequency === "A" && seriesList.length <= MAX_BAR_SERIES_COUNT,
   };

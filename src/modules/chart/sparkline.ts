@@ -3,6 +3,7 @@ import type { LatestSeries } from "../api/types";
 import type { IsoDate } from "../series/period";
 import { expandEventSeries } from "./eventSeries";
 import { renderSvg } from "./markup";
+import { createPeriodTable } from "./periodTable";
 import { renderArea, renderLine } from "./renderShapes";
 import { buildLineShape } from "./shapes";
 import { buildTrace, type Trace } from "./trace";
@@ -28,7 +29,7 @@ function buildSparklineTrace(series: LatestSeries, today: IsoDate): Trace {
     ? expandEventSeries({ ...series, observations: sparkline }, interval, today)
     : sparkline;
   // The server has downsampled the observations, so an absent period is no gap.
-  return buildTrace(observations, { today, maxGapDays: Infinity, centerByPeriod: new Map() });
+  return buildTrace(observations, { today, maxGapDays: Infinity, periodTable: createPeriodTable() });
 }
 
 export function renderSparkline(series: LatestSeries, options: SparklineOptions): string {

@@ -1,7 +1,8 @@
 import type { Observation } from "../api/types";
 import { getProjectionCutoff, isProjection, type ValuedObservation } from "../series/observations";
-import { parsePeriod, type IsoDate } from "../series/period";
-import { getPeriodCenter, type EpochDay } from "./days";
+import type { IsoDate } from "../series/period";
+import type { EpochDay } from "./days";
+import { findOrAddPeriod, type PeriodTable } from "./periodTable";
 
 /** An unbroken stretch of a line. */
 export interface Segment {
@@ -21,14 +22,8 @@ export interface Trace {
 interface TraceOptions {
   today: IsoDate;
   maxGapDays: number;
-  /** Receives every period that has a value. The series of a chart share it, so each period is parsed once. */
-  centerByPeriod: Map<string, EpochDay>;
-}
-
-function addPeriod(centerByPeriod: Map<string, EpochDay>, period: string): EpochDay {
-  const day = getPeriodCenter(parsePeriod(period));
-  centerByPeriod.set(period, day);
-  return day;
+  /** Receives every period that has a value. */
+  periodTable: PeriodTable;
 }
 
 /** Splits a segment where projections start or end. Each part starts at the last point of the one before. */
@@ -52,8 +47,9 @@ function splitAtProjections(segment: Segment, projectionCutoff: IsoDate): Segmen
  * Splits `observations` at nulls, at absent periods, and where projections start or end.
  * The inner loop visits every observation of a chart, so it does as little as it can.
  */
-export function buildTrace(observations: Observation[], { today, maxGapDays, centerByPeriod }: TraceOptions): Trace {
+export function buildTrace(observations: Observation[], { today, maxGapDays, periodTable }: TraceOptions): Trace {
   const projectionCutoff = getProjectionCutoff(today);
+  const { periods, centers } = periodTable;
   const observationCount = observations.length;
   const days = new Array<EpochDay>(observationCount);
   const segments: Segment[] = [];
@@ -61,6 +57,7 @@ export function buildTrace(observations: Observation[], { today, maxGapDays, cen
   let maxValue = -Infinity;
 
   let index = 0;
+  let row = -1;
   while (index < observationCount) {
     if (observations[index]!.value === null) {
       index++;
@@ -72,7 +69,9 @@ export function buildTrace(observations: Observation[], { today, maxGapDays, cen
     for (; index < observationCount; index++) {
       const { period, value, status } = observations[index]!;
       if (value === null) break;
-      const day = centerByPeriod.get(period) ?? addPeriod(centerByPeriod, period);
+      // Series mostly have the same periods, so the next row usually matches and spares a hash lookup.
+      if (periods[++row] !== period) row = findOrAddPeriod(periodTable, period);
+      const day = centers[row]!;
       if (day > lastJoinableDay) break;
       days[index] = day;
       lastJoinableDay = day + maxGapDays;
