@@ -4,7 +4,7 @@ import { BASKETS, findBasketItem, getItemKeys, pickItemSeries } from "../baskets
 import { joinParts } from "../format/text";
 import { getCountryKey, getCountryPattern, getEuroAreaKey } from "../selection/countryKeys";
 import { EU_COUNTRIES, EURO_AREA_CODES } from "../series/countries";
-import { matchesKeyPattern } from "../series/keys";
+import { findUnresolvedKeys } from "../series/keys";
 import { getIndicatorTitle } from "../series/titles";
 import { getSuccessorNote } from "./catalog";
 import { buildResultItems } from "./resultItems";
@@ -73,8 +73,10 @@ export function listSeriesOptions(seriesList: SeriesRef[]): CompareOption[] {
 
 /** Lists the loaded series of a selection, and the keys that have none, so that those can be removed too. */
 export function listAddedOptions(seriesKeys: string[], seriesList: SeriesRef[]): CompareOption[] {
-  const unloadedOptions = seriesKeys
-    .filter((keyPattern) => !seriesList.some(({ key }) => matchesKeyPattern(key, keyPattern)))
-    .map((key) => ({ key, label: key, description: "Not loaded" }));
+  const unloadedOptions = findUnresolvedKeys(seriesList, seriesKeys).map((key) => ({
+    key,
+    label: key,
+    description: "Not loaded",
+  }));
   return [...listSeriesOptions(seriesList), ...unloadedOptions];
 }

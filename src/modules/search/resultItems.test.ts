@@ -1,6 +1,6 @@
 import { buildCountrySeries, buildSeries } from "../../../dev/fixtures/series";
 import type { SeriesRef } from "../api/types";
-import { buildResultItems, hasNoMatch } from "./resultItems";
+import { buildResultItems, hasNoMatch, isUnlisted } from "./resultItems";
 
 const describeResults = (...seriesList: SeriesRef[]) =>
   buildResultItems(seriesList).map(({ title, description }) => [title, description]);
@@ -42,4 +42,13 @@ it.each([
   ["limit_exceeded", false],
 ] as const)("hasNoMatch of an empty list with the status %s is %s", (status, expected) => {
   expect(hasNoMatch({ status, series: [] })).toBe(expected);
+});
+
+it.each([
+  [null, true],
+  [340, false],
+])("isUnlisted of a facet with the seriesCount %s is %s", (seriesCount, expected) => {
+  const facets = [{ dimensionId: "FREQ", codes: [{ id: "M", label: "Monthly", seriesCount }] }];
+
+  expect(isUnlisted({ facets })).toBe(expected);
 });
