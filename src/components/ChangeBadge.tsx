@@ -20,8 +20,9 @@ export function ChangeBadge({ format, latest, previous, showsPercent = false }: 
   const absoluteText = formatAbsoluteChange(absolute, format, decimalSeparator);
   if (absolute === 0) return <Badge label={absoluteText} />;
 
+  // In a series with no decimals, a real change can round to 0%.
   const label =
-    showsPercent && !format.isPercentage && percent !== null
+    showsPercent && !format.isPercentage && percent !== null && percent !== 0
       ? `${absoluteText} (${formatPercentChange(percent, format.decimals, decimalSeparator)})`
       : absoluteText;
   return absolute > 0 ? (

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { createStylesHook } from "../theme/createStylesHook";
 import { RADII, SPACING } from "../theme/metrics";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { RowLabel } from "./RowLabel";
 import { Touchable } from "./Touchable";
 
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
@@ -54,14 +53,7 @@ export function OptionRow({
       style={[styles.row, isChecked && styles.checkedRow]}
     >
       {leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{label}</Text>
-        {description !== undefined && (
-          <Text variant="small" color="textMuted">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel title={label} description={description} />
       {trailing ?? indicator}
     </Touchable>
   );
@@ -80,5 +72,4 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
   },
   checkedRow: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  texts: { flex: 1 },
 }));

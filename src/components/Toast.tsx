@@ -7,6 +7,8 @@ import { MAX_CONTENT_WIDTH, SPACING } from "../theme/metrics";
 import { Notice, type NoticeProps } from "./Notice";
 
 const DEFAULT_DURATION_MS = 3_000;
+/** Keeps the buttons in the footer of a screen within reach. */
+const FOOTER_CLEARANCE = 76;
 
 interface ToastMessage extends Message {
   notice: NoticeProps;
@@ -29,7 +31,7 @@ function ToastContent({ message: { notice } }: { message: ToastMessage }): React
   }
 
   return (
-    <View style={[styles.toast, { marginBottom: insets.bottom + SPACING.gap }]}>
+    <View style={[styles.toast, { marginBottom: insets.bottom + FOOTER_CLEARANCE }]}>
       <Notice {...notice} action={action && { label: action.label, onPress: handleActionPress }} />
     </View>
   );

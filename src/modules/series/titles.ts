@@ -49,7 +49,8 @@ export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
 }
 
 export function getSelectionTitle(seriesList: SeriesRef[]): string {
-  const [firstTitle = "", ...otherTitles] = new Set(seriesList.map(getIndicatorTitle));
-  if (otherTitles.length === 0) return firstTitle;
-  return `${firstTitle} and ${otherTitles.length === 1 ? otherTitles[0] : `${otherTitles.length} more`}`;
+  const titles = [...new Set(seriesList.map(getIndicatorTitle))];
+  const parts = titles.length > 3 ? [...titles.slice(0, 2), `${titles.length - 2} more`] : titles;
+  const lastPart = parts.pop() ?? "";
+  return parts.length === 0 ? lastPart : `${parts.join(", ")} and ${lastPart}`;
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { IconName } from "../../../components/Icon";
 import { IconTile } from "../../../components/IconTile";
-import { Text } from "../../../components/Text";
+import { RowLabel } from "../../../components/RowLabel";
 import { SPACING } from "../../../theme/metrics";
 
 interface SettingRowProps {
@@ -19,14 +19,7 @@ export function SettingRow({ icon, title, description, trailing, children }: Set
     <View style={styles.row}>
       <View style={styles.header}>
         <IconTile icon={icon} />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{title}</Text>
-          {description !== undefined && (
-            <Text variant="small" color="textMuted">
-              {description}
-            </Text>
-          )}
-        </View>
+        <RowLabel title={title} description={description} />
         {trailing}
       </View>
       {children}
@@ -37,5 +30,4 @@ export function SettingRow({ icon, title, description, trailing, children }: Set
 const styles = StyleSheet.create({
   row: { gap: SPACING.gap, paddingHorizontal: SPACING.card, paddingVertical: 12 },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  texts: { flex: 1 },
 });
