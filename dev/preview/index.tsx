@@ -1,12 +1,11 @@
 import { registerRootComponent } from "expo";
-import { TextInput } from "react-native";
 import { App } from "../../src/App";
 import { readApiUrl } from "../../src/config";
 import { createFakeAdapters } from "../adapters/fakeAdapters";
 import { createBrowserExports } from "./browserExports";
+import { emulateNativeBehavior } from "./nativeBehavior";
 
-// The bottom sheet's text field calls this function, which react-native-web has only under its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+emulateNativeBehavior();
 
 const adapters = createFakeAdapters({
   exports: createBrowserExports(),

@@ -1,5 +1,6 @@
 import { rm } from "node:fs/promises";
 import path from "node:path";
+import { expect } from "@playwright/test";
 import { manageDatabase, startBackend, type DataSource } from "../../scripts/support/backend";
 import { CACHE_DIRECTORY, getDatabaseUrl } from "../../scripts/support/environment";
 import { getFreePort, LOOPBACK_ADDRESS } from "../../scripts/support/ports";
@@ -11,6 +12,11 @@ export type Teardown = () => Promise<void>;
 interface TestEnvironment {
   serverUrl: string;
   previewDirectory: string;
+}
+
+async function waitForSearchIndex(serverUrl: string): Promise<void> {
+  const fetchStatus = async () => (await (await fetch(`${serverUrl}/search?query=euro+dollar`)).json()).status;
+  await expect.poll(fetchStatus, { timeout: 120_000 }).toBe("complete");
 }
 
 /** Starts the server on an empty database and exports the preview. */
@@ -34,8 +40,8 @@ export async function startTestEnvironment(source: DataSource): Promise<Teardown
       port: await getFreePort(),
       variables,
     });
-    // The server fills its search index meanwhile.
     await exportPreview(previewDirectory);
+    if (source === "sample") await waitForSearchIndex(serverUrl);
     // Playwright's workers inherit the environment of the global setup.
     process.env.E2E_ENVIRONMENT = JSON.stringify({ serverUrl, previewDirectory } satisfies TestEnvironment);
     return tearDown;

@@ -7,7 +7,7 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
   return <View style={[useStyles().card, style]} {...props} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 

@@ -3,7 +3,7 @@ import { createFakeAdapters, type FakeAdapters } from "../../dev/adapters/fakeAd
 import { startStubApi, type StubApi } from "../../dev/stub-api/server";
 import { App } from "../../src/App";
 
-export const START_TIME = new Date(2027, 0, 8, 9, 41).getTime();
+const START_TIME = new Date(2027, 0, 8, 9, 41).getTime();
 export const USD_KEY = "EXR.D.USD.EUR.SP00.A";
 
 /** Gives each test of the file fresh fake adapters and a reset stub API. */

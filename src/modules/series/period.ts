@@ -18,7 +18,7 @@ export interface ParsedPeriod extends DateInterval {
   frequency: Frequency;
 }
 
-export const PERIOD_DURATIONS: Record<Frequency, Duration> = {
+const PERIOD_DURATIONS: Record<Frequency, Duration> = {
   A: { months: 12 },
   H: { months: 6 },
   Q: { months: 3 },
