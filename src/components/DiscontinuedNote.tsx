@@ -1,18 +1,16 @@
 import type { ReactElement } from "react";
-import type { SeriesRef } from "../modules/api/types";
+import type { LatestSeries, Series } from "../modules/api/types";
 import { formatPeriod } from "../modules/format/date";
 import { isDiscontinued } from "../modules/series/observations";
-import { useToday } from "../store/hooks";
 import { Text } from "./Text";
 
 interface DiscontinuedNoteProps {
-  series: SeriesRef;
+  series: Series | LatestSeries;
   latestPeriod: string;
 }
 
 export function DiscontinuedNote({ series, latestPeriod }: DiscontinuedNoteProps): ReactElement | null {
-  const today = useToday();
-  if (!isDiscontinued(series, latestPeriod, today)) return null;
+  if (!isDiscontinued(series, latestPeriod)) return null;
   return (
     <Text variant="smallStrong" color="accentText">
       No new figures since {formatPeriod(latestPeriod)}

@@ -1,5 +1,6 @@
 import { Fragment, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatCount } from "../../modules/format/count";
 import {
   formatSelectedCount,
   getEuCountryIds,
@@ -8,7 +9,7 @@ import {
   type Filter,
   type FilterOption,
 } from "../../modules/search/filters";
-import { formatCount } from "../../modules/search/formatCount";
+import { useSettings } from "../../store/hooks";
 import { SPACING } from "../../theme/metrics";
 import { Button } from "../Button";
 import { Flag } from "../Flag";
@@ -28,12 +29,13 @@ interface OptionListProps {
 }
 
 function SearchableOptionList({ options, renderOption }: OptionListProps): ReactElement {
+  const { decimalSeparator } = useSettings();
   const [text, setText] = useState("");
   return (
     <>
       <SearchField
         isInSheet
-        label={`Search ${formatCount(options.length, "option")}`}
+        label={`Search ${formatCount(options.length, "option", decimalSeparator)}`}
         text={text}
         onTextChange={setText}
       />

@@ -1,10 +1,10 @@
-import { least } from "d3-array";
 import { useMemo } from "react";
 import type { RequestFailure } from "../../modules/api/client";
 import type { LatestSeries, Series } from "../../modules/api/types";
-import { filterSeriesByKeys, getOldestFetchTime, type SavedSelection } from "../../modules/saved/savedSelection";
+import { filterSeriesByKeys, type SavedSelection } from "../../modules/saved/savedSelection";
 import { pickFigure, pickTransformedFigure, type SelectionFigure } from "../../modules/saved/selectionFigure";
 import { findUnresolvedKeys } from "../../modules/series/keys";
+import { findOldestFetch } from "../../modules/series/seriesList";
 import { useToday } from "../../store/hooks";
 import { useResources, type LoadState, type Resources } from "../../store/resources/useResources";
 
@@ -34,7 +34,7 @@ export function useFigureSources(records: SavedSelection[]): FigureSources {
   return {
     latestFigures,
     histories,
-    origin: least(origins, (origin) => Date.parse(origin.fetchedAt)) ?? null,
+    origin: findOldestFetch(origins),
     isLoading: states.some((state) => state.isLoading),
     isOffline: latestFigures.isOffline,
     isStale: states.some((state) => state.isStale),
@@ -64,7 +64,12 @@ export function useFigureState(record: SavedSelection, { latestFigures, historie
     [isComplete, isLevel, record, sourceSeries, today],
   );
   const figure = isComplete && isLevel ? pickFigure(record, levelSeries) : transformedFigure;
-  if (figure) return { figure, failureReason: null, refreshedAt: getOldestFetchTime(seriesList) };
+  if (figure)
+    return {
+      figure,
+      failureReason: null,
+      refreshedAt: findOldestFetch<LatestSeries | Series>(seriesList)?.fetchedAt ?? null,
+    };
   const [failureReason = "no_data"] = blockingReasons;
   return { figure, failureReason, refreshedAt: record.lastRefreshedAt };
 }

@@ -4,9 +4,10 @@ import type { IconName } from "../../../components/Icon";
 import { IconTile } from "../../../components/IconTile";
 import { NavigationRow } from "../../../components/search/NavigationRow";
 import { useExplorerNavigation } from "../../../components/search/useExplorerNavigation";
+import { formatCount } from "../../../modules/format/count";
 import type { CategoryNode } from "../../../modules/search/catalog";
 import { toggleId } from "../../../modules/search/filters";
-import { formatCount } from "../../../modules/search/formatCount";
+import { useSettings } from "../../../store/hooks";
 import { createStylesHook } from "../../../theme/createStylesHook";
 import { useLayoutClass } from "../../../theme/useLayoutClass";
 import { DatasetRow } from "./DatasetRow";
@@ -25,6 +26,7 @@ const CATEGORY_ICONS: Partial<Record<string, IconName>> = {
 
 export function CategoryTree({ categories }: { categories: CategoryNode[] }): ReactElement {
   const styles = useStyles();
+  const { decimalSeparator } = useSettings();
   const { openDataset } = useExplorerNavigation();
   const hasRegularWidth = useLayoutClass() === "regular";
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
@@ -44,7 +46,7 @@ export function CategoryTree({ categories }: { categories: CategoryNode[] }): Re
       <NavigationRow
         key={id}
         title={name}
-        description={formatCount(datasets.length, "dataset")}
+        description={formatCount(datasets.length, "dataset", decimalSeparator)}
         leading={<IconTile icon={CATEGORY_ICONS[id] ?? "albums-outline"} />}
         chevron={isExpanded ? "chevron-up" : "chevron-down"}
         aria-expanded={isExpanded}

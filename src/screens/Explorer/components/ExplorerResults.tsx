@@ -6,8 +6,8 @@ import { StatusCallout } from "../../../components/search/StatusCallout";
 import { useExplorerNavigation } from "../../../components/search/useExplorerNavigation";
 import { SectionTitle } from "../../../components/SectionTitle";
 import type { Dataset } from "../../../modules/api/types";
+import { formatCount } from "../../../modules/format/count";
 import { listDatasetMatches, type DatasetMatch } from "../../../modules/search/catalog";
-import { formatSeriesCount } from "../../../modules/search/formatCount";
 import { hasNoMatch } from "../../../modules/search/resultItems";
 import type { SearchCriteria } from "../../../modules/search/searchRequest";
 import { useSettings } from "../../../store/hooks";
@@ -42,7 +42,7 @@ function DatasetSection({ title, matches, criteria }: DatasetSectionProps): Reac
           <DatasetRow
             key={dataset.id}
             dataset={dataset}
-            description={seriesCount > 0 ? formatSeriesCount(seriesCount, decimalSeparator) : undefined}
+            description={seriesCount > 0 ? formatCount(seriesCount, "series", decimalSeparator) : undefined}
             // A query that matches only the dataset's name would find nothing inside it.
             onPress={() =>
               openDataset({ ...criteria, query: seriesCount > 0 ? criteria.query : "", datasetId: dataset.id })

@@ -6,14 +6,11 @@ import type { Readout } from "../../../modules/chart/readout";
 import { formatPeriod } from "../../../modules/format/date";
 import { joinParts } from "../../../modules/format/text";
 import type { SelectionData } from "../../../modules/selection/selectionData";
+import { findSharedValue } from "../../../modules/series/seriesList";
 
 interface ComparisonHeadlineProps {
   data: SelectionData;
   readout: Readout | null;
-}
-
-function getCommonValue(values: (string | undefined)[]): string | undefined {
-  return new Set(values).size === 1 ? values[0] : undefined;
 }
 
 /** The period to which the legend's values belong. */
@@ -25,8 +22,8 @@ export function ComparisonHeadline({ data, readout }: ComparisonHeadlineProps): 
       <Text variant="figureLarge">{period ? formatPeriod(period) : "–"}</Text>
       <Text variant="caption" color="textMuted">
         {joinParts(
-          getCommonValue(seriesList.map((series) => series.area?.name)),
-          getCommonValue(seriesList.map((series) => series.baseUnit)),
+          findSharedValue(seriesList, (series) => series.area?.name),
+          findSharedValue(seriesList, (series) => series.baseUnit),
           `${seriesList.length} series`,
         )}
       </Text>

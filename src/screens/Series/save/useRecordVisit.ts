@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import type { Series } from "../../../modules/api/types";
-import { getTitleWithArea } from "../../../modules/saved/title";
+import { getTitleWithArea } from "../../../modules/series/titles";
 import { useAppDispatch } from "../../../store/hooks";
 import { seriesViewed } from "../../../store/user/recentSeriesSlice";
 import { recordSelectionVisit } from "../../../store/user/selectionThunks";
