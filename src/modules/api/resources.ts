@@ -1,7 +1,7 @@
 import type { AxiosInstance } from "axios";
 import { range } from "d3-array";
 import { DEFAULT_LIFETIME_MS, getSeriesLifetime, type CacheEntry } from "../cache/cacheEntry";
-import { countKeyCombinations, matchesKeyPattern } from "../series/keys";
+import { countKeyCombinations, findUnresolvedKeys, matchesKeyPattern } from "../series/keys";
 import type { RequestFailure } from "./client";
 import type {
   DatasetResponse,
@@ -15,12 +15,12 @@ import type {
 
 const MAX_LATEST_KEY_COUNT = 100;
 
-/** A result that the server's index is still extending expires early. A lifetime of 0 is never written to a file. */
+/** Only a complete result is final; the others expire early. A lifetime of 0 is never written to a file. */
 const SEARCH_LIFETIMES_MS: Record<SearchResponse["status"], number> = {
   loading: 0,
   partial: 60_000,
   complete: DEFAULT_LIFETIME_MS,
-  limit_exceeded: DEFAULT_LIFETIME_MS,
+  limit_exceeded: 60_000,
 };
 
 /** A resource is addressed by its route and an id, which the comments name. */
@@ -50,11 +50,19 @@ export function getRequestKey(route: Route, id: string): string {
   return `${route}/${id}`;
 }
 
+export function isSeriesRoute(route: Route): boolean {
+  return route === "series" || route === "latest";
+}
+
 /** One entry per series, and one more for each requested pattern, which lists its series. */
-function splitSeriesResponse(route: Route, ids: string[], response: SeriesResponse | LatestResponse): FetchedEntry[] {
-  const { sourceName } = response;
+export function buildSeriesEntries(
+  route: Route,
+  ids: string[],
+  seriesList: (Series | LatestSeries)[],
+  sourceName: string,
+): FetchedEntry[] {
   return ids.flatMap((id) => {
-    const entries = response.series
+    const entries = seriesList
       .filter((series) => matchesKeyPattern(series.key, id))
       .map((series) => ({
         requestKey: getRequestKey(route, series.key),
@@ -70,6 +78,19 @@ function splitSeriesResponse(route: Route, ids: string[], response: SeriesRespon
     const memberKeys = entries.map((entry) => entry.requestKey);
     return [...entries, { ...firstEntry, requestKey: getRequestKey(route, id), payload: null, memberKeys }];
   });
+}
+
+/** An id with no series in `response` gets a failure, so that no screen waits for it. */
+function splitSeriesResponse(route: Route, ids: string[], response: SeriesResponse | LatestResponse): FetchResult {
+  const reportedFailures = "failures" in response ? response.failures : [];
+  const failures = findUnresolvedKeys(response.series, ids).map((id) => [
+    getRequestKey(route, id),
+    { reason: reportedFailures.find(({ key }) => key === id)?.reason ?? "no_data" },
+  ]);
+  return {
+    entries: buildSeriesEntries(route, ids, response.series, response.sourceName),
+    failureByRequestKey: Object.fromEntries(failures),
+  };
 }
 
 function wrapResponse(
@@ -96,14 +117,15 @@ export async function fetchBatch(client: AxiosInstance, route: Route, ids: Batch
   const [id] = ids;
   const requestKey = getRequestKey(route, id);
   switch (route) {
-    case "series": {
-      const { data } = await client.get<SeriesResponse>("/series", { params: { key: id } });
-      return { entries: splitSeriesResponse(route, ids, data), failureByRequestKey: {} };
-    }
+    case "series":
+      return splitSeriesResponse(
+        route,
+        ids,
+        (await client.get<SeriesResponse>("/series", { params: { key: id } })).data,
+      );
     case "latest": {
       const { data } = await client.get<LatestResponse>("/latest", { params: { keys: ids.join(",") } });
-      const failures = data.failures.map(({ key, reason }) => [getRequestKey(route, key), { reason }]);
-      return { entries: splitSeriesResponse(route, ids, data), failureByRequestKey: Object.fromEntries(failures) };
+      return splitSeriesResponse(route, ids, data);
     }
     case "datasets":
       return wrapResponse(requestKey, (await client.get<DatasetsResponse>("/datasets")).data);

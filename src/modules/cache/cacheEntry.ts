@@ -30,3 +30,7 @@ export function isExpired(entry: CacheEntry, currentTime: number): boolean {
   // A negative age means that the device clock was set back, so the true age is unknown.
   return entry.isStale || ageMs < 0 || ageMs >= entry.lifetimeMs;
 }
+
+export function isFetchedLater(entry: CacheEntry, otherEntry: CacheEntry): boolean {
+  return Date.parse(entry.fetchedAt) > Date.parse(otherEntry.fetchedAt);
+}

@@ -1,6 +1,6 @@
 import { greatest, least } from "d3-array";
 import type { Observation } from "../api/types";
-import { getProjectionCutoff, hasValue, isProjection, type ValuedObservation } from "../series/observations";
+import { createActualValueFilter, hasValue, type ValuedObservation } from "../series/observations";
 import type { IsoDate } from "../series/period";
 
 export interface Extremes {
@@ -10,10 +10,8 @@ export interface Extremes {
 
 /** Returns the first lowest and highest value. As for the latest value, projections count only if nothing else does. */
 export function findExtremes(observations: Observation[], today: IsoDate): Extremes | null {
-  const projectionCutoff = getProjectionCutoff(today);
-  const values = observations.filter(hasValue);
-  const actualValues = values.filter((observation) => !isProjection(observation, projectionCutoff));
-  const candidates = actualValues.length > 0 ? actualValues : values;
+  const actualValues = observations.filter(createActualValueFilter(today));
+  const candidates = actualValues.length > 0 ? actualValues : observations.filter(hasValue);
   const low = least(candidates, ({ value }) => value);
   const high = greatest(candidates, ({ value }) => value);
   return low && high ? { low, high } : null;

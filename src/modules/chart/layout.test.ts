@@ -51,6 +51,16 @@ describe("units", () => {
     expect(lastHeights).toEqual([9, 9]);
   });
 
+  it("gives the domestic currency of each country its own axis", () => {
+    const amount = { unit: "Domestic currency", currency: "XDC" };
+    const { panels } = buildChartLayout(["DE", "HU"].map((code) => buildCountrySeries(code, { 2024: 1 }, amount)));
+
+    expect(panels[0].axes.map(({ unit }) => unit)).toEqual([
+      "Germany · Domestic currency",
+      "Hungary · Domestic currency",
+    ]);
+  });
+
   it("gives no axis to a unit that has no value in the range", () => {
     const { panels } = buildChartLayout([buildSeries({ "2024-01": null }), buildUnitSeries("JPY")]);
 

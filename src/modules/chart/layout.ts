@@ -2,6 +2,7 @@ import { extent, groups, max } from "d3-array";
 import { scaleLinear, type ScaleLinear } from "d3-scale";
 import type { SeriesRef } from "../api/types";
 import type { DecimalSeparator } from "../format/number";
+import { countUnits, getComparableUnit } from "../series/units";
 import { PERIOD_DAY_COUNTS, type EpochDay } from "./days";
 import type { ChartModel, SeriesTrace } from "./model";
 import { buildBarsShape, buildLineShape, type BarsShape, type LineShape, type Scales } from "./shapes";
@@ -68,10 +69,6 @@ export interface ChartLayout {
 
 type UnitGroup = [unit: string, traces: SeriesTrace[]];
 
-export function countUnits(seriesList: SeriesRef[]): number {
-  return new Set(seriesList.map((series) => series.baseUnit)).size;
-}
-
 /** Returns the height of the first panel with which all panels together are `totalHeight` high. */
 export function fitPanelHeight(seriesList: SeriesRef[], totalHeight: number): number {
   const furtherPanelCount = Math.max(countUnits(seriesList) - AXES_IN_FIRST_PANEL, 0);
@@ -80,7 +77,7 @@ export function fitPanelHeight(seriesList: SeriesRef[], totalHeight: number): nu
 
 function groupIntoPanels(traces: SeriesTrace[]): UnitGroup[][] {
   const visibleTraces = traces.filter((trace) => trace.segments.length > 0);
-  const unitGroups = groups(visibleTraces, (trace) => trace.series.baseUnit);
+  const unitGroups = groups(visibleTraces, (trace) => getComparableUnit(trace.series));
   if (unitGroups.length === 0) return [];
   return [unitGroups.slice(0, AXES_IN_FIRST_PANEL), ...unitGroups.slice(AXES_IN_FIRST_PANEL).map((group) => [group])];
 }

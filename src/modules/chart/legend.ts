@@ -1,10 +1,10 @@
 import { greatest } from "d3-array";
 import type { Observation } from "../api/types";
-import { formatPeriod } from "../format/date";
+import { describePeriod } from "../format/date";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
 import { findLatestPair } from "../series/observations";
 import { parsePeriod } from "../series/period";
-import { countUnits } from "./layout";
+import { countUnits } from "../series/units";
 import type { Readout } from "./readout";
 
 export interface LegendEntry {
@@ -22,11 +22,6 @@ export function buildLatestReadout({ seriesList, today }: SelectionData): Readou
   const periods = observations.flatMap((observation) => observation?.period ?? []);
   const newestPeriod = greatest(periods, (period) => parsePeriod(period).end);
   return newestPeriod ? { period: newestPeriod, observations } : null;
-}
-
-/** The period of an event series is the day from which its value applies. */
-export function describePeriod(series: DisplayedSeries, { period }: Observation): string {
-  return series.isEventSeries ? `from ${formatPeriod(period)}` : formatPeriod(period);
 }
 
 export function buildLegendEntries({ seriesList }: SelectionData, readout: Readout | null): LegendEntry[] {

@@ -1,9 +1,9 @@
-import { bisector, least } from "d3-array";
+import { least } from "d3-array";
 import type { Observation } from "../api/types";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
-import { hasValue } from "../series/observations";
-import { parsePeriod, type IsoDate } from "../series/period";
-import { fromEpochDay, getMaxGapDays, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
+import { hasValue, periodStartBisector } from "../series/observations";
+import { countDaysBetween, parsePeriod, type IsoDate } from "../series/period";
+import { fromEpochDay, getMaxGapDays, PERIOD_DAY_COUNTS, type EpochDay } from "./days";
 import { getLastDayInForce } from "./eventSeries";
 
 export interface Readout {
@@ -12,15 +12,13 @@ export interface Readout {
   observations: (Observation | null)[];
 }
 
-const startBisector = bisector((observation: Observation) => parsePeriod(observation.period).start);
-
 /** Returns the observation that applies on `date`. For a daily series on a Sunday, that is Friday's. */
 function findObservationOn(series: DisplayedSeries, date: IsoDate, today: IsoDate): Observation | null {
-  const index = startBisector.right(series.observations, date) - 1;
+  const index = periodStartBisector.right(series.observations, date) - 1;
   const observation = series.observations[index];
   if (!observation) return null;
   if (series.isEventSeries) return date <= getLastDayInForce(series, index, today) ? observation : null;
-  const ageDays = toEpochDay(date) - toEpochDay(parsePeriod(observation.period).end);
+  const ageDays = countDaysBetween(parsePeriod(observation.period).end, date);
   return ageDays <= (series.frequency === "D" ? getMaxGapDays("D") : 0) ? observation : null;
 }
 

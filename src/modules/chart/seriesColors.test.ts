@@ -4,9 +4,11 @@ import { assignSeriesColors, togglePick } from "./seriesColors";
 
 const COLORS = { series: ["orange", "blue", "green", "purple", "pink", "olive"] };
 
-const buildData = (valueByArea) =>
+const buildData = (valueByArea, overrides) =>
   buildChartData(
-    Object.entries(valueByArea).map(([code, value]) => buildCountrySeries(code, { "2026-01": value }, { key: code })),
+    Object.entries(valueByArea).map(([code, value]) =>
+      buildCountrySeries(code, { "2026-01": value }, { key: code, ...overrides }),
+    ),
   );
 const getColors = (data, pickedKeys) => Object.fromEntries(assignSeriesColors(data, pickedKeys, COLORS));
 
@@ -18,6 +20,12 @@ it("colours up to six series in order, whatever was picked", () => {
 
 it("picks the euro area, the highest and the lowest of more than six series", () => {
   expect(getColors(SEVEN_SERIES, null)).toEqual({ U2: "orange", EE: "blue", FR: "green" });
+});
+
+it("does not rank amounts in different domestic currencies", () => {
+  const data = buildData({ AT: 3, BE: 4, DE: 9, ES: 6, FI: 2, FR: 8, HU: 900 }, { currency: "XDC" });
+
+  expect(Object.keys(getColors(data, null))).toEqual(["AT", "BE", "DE", "ES", "FI", "FR"]);
 });
 
 it("keeps the other colours when a pick is cleared", () => {

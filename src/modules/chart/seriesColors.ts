@@ -1,8 +1,9 @@
-import { greatest, least, range } from "d3-array";
+import { greatest, groups, least, range } from "d3-array";
 import type { Colors } from "../../theme/colors";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
 import { EURO_AREA_CODES } from "../series/countries";
 import { findLatestPair } from "../series/observations";
+import { getComparableUnit } from "../series/units";
 
 export const MAX_COLORED_SERIES_COUNT = 6;
 
@@ -13,12 +14,16 @@ export function canPickSeries({ seriesList }: SelectionData): boolean {
   return seriesList.length > MAX_COLORED_SERIES_COUNT;
 }
 
+/** Returns the euro area, then the highest and the lowest series of each unit. */
 function getDefaultPicks({ seriesList, today }: SelectionData): string[] {
   const getLatestAmount = ({ observations, unitMultiplier }: DisplayedSeries): number =>
     (findLatestPair(observations, today)?.latest.value ?? NaN) * 10 ** unitMultiplier;
   const [euroArea] = EURO_AREA_CODES.flatMap((code) => seriesList.filter((series) => series.area?.code === code));
-  const picks = [euroArea, greatest(seriesList, getLatestAmount), least(seriesList, getLatestAmount)];
-  return [...new Set(picks.flatMap((series) => series?.key ?? []))];
+  const extremes = groups(seriesList, getComparableUnit).flatMap(([, unitSeries]) => [
+    greatest(unitSeries, getLatestAmount),
+    least(unitSeries, getLatestAmount),
+  ]);
+  return [...new Set([euroArea, ...extremes].flatMap((series) => series?.key ?? []))];
 }
 
 /** Returns the series key that has each colour of the palette. Null `pickedKeys` means the default picks. */

@@ -1,31 +1,21 @@
 import { count, greatest, least, sum } from "d3-array";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import type { DataOrigin, Observation, Series } from "../api/types";
+import type { DataOrigin, Observation } from "../api/types";
 import { expandEventSeries } from "../chart/eventSeries";
 import { formatPeriod, formatTimestamp } from "../format/date";
-import { formatNumber, type DecimalSeparator } from "../format/number";
 import { joinParts } from "../format/text";
 import type { SelectionData } from "../selection/selectionData";
 import { hasValue } from "../series/observations";
 import { parsePeriod } from "../series/period";
+import { findSharedValue } from "../series/seriesList";
 import { getNotableStatusLabel, getStatusLabel } from "../series/status";
 import type { ExportRequest } from "./exportRequest";
 
 const CALCULATION_NOTE = "Figures calculated by Eurogauge from the source’s data.";
 
-/** Returns the value that `getValue` gives for every series, or undefined if they differ. */
-export function findSharedValue<Value>(seriesList: Series[], getValue: (series: Series) => Value): Value | undefined {
-  const [value, ...otherValues] = new Set(seriesList.map(getValue));
-  return otherValues.length === 0 ? value : undefined;
-}
-
 export function countValues({ seriesList }: SelectionData): number {
   return sum(seriesList, ({ observations }) => count(observations, ({ value }) => value));
-}
-
-export function formatCount(itemCount: number, noun: string, separator: DecimalSeparator): string {
-  return `${formatNumber(itemCount, 0, separator)} ${noun}${itemCount === 1 ? "" : "s"}`;
 }
 
 /** An export is read without the screen around it, so its title names the area that its series share. */

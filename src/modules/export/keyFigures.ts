@@ -1,9 +1,10 @@
 import { findExtremes } from "../chart/extremes";
-import { formatPeriod } from "../format/date";
+import { describePeriod, formatPeriod } from "../format/date";
 import { formatAbsoluteChange, formatFigure } from "../format/figure";
 import type { DisplayedSeries } from "../selection/selectionData";
 import { computeChange } from "../series/change";
-import { findLatestPair, type ValuedObservation } from "../series/observations";
+import { findLatestPair, hasValue, type LatestPair, type ValuedObservation } from "../series/observations";
+import type { IsoDate } from "../series/period";
 import { getNotableStatusLabel } from "../series/status";
 import type { ExportRequest } from "./exportRequest";
 
@@ -29,15 +30,22 @@ export function getKeyFigureLabels({ data: { seriesList, today } }: ExportReques
   return { latest: hasLaterFigure ? "Last in range" : "Latest", change: "Change", low: "Low", high: "High" };
 }
 
+/** Returns the last value of the range and the value before it, which can lie outside the range. */
+function findLastPairInRange({ observations, history }: DisplayedSeries, today: IsoDate): LatestPair | null {
+  const pair = findLatestPair(observations, today);
+  if (!pair || pair.previous) return pair;
+  return { ...pair, previous: history.slice(0, history.indexOf(pair.latest)).findLast(hasValue) ?? null };
+}
+
 /** Formats the key figures of the range. */
 export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): Record<KeyFigureName, KeyFigure> {
   const { data, decimalSeparator } = request;
-  const pair = findLatestPair(series.observations, data.today);
+  const pair = findLastPairInRange(series, data.today);
   const extremes = findExtremes(series.observations, data.today);
 
   function describeObservation(observation: ValuedObservation | undefined, status?: string | null): KeyFigure {
     if (!observation) return NO_FIGURE;
-    const period = (series.isEventSeries ? "from " : "") + formatPeriod(observation.period);
+    const period = describePeriod(series, observation);
     return {
       text: formatFigure(observation.value, series, decimalSeparator),
       detail: status ? `${period}, ${status.toLowerCase()}` : period,

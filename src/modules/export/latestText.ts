@@ -1,4 +1,5 @@
-import { describeSource, findSharedValue, getExportTitle } from "./captions";
+import { findSharedValue } from "../series/seriesList";
+import { describeSource, getExportTitle } from "./captions";
 import type { ExportRequest } from "./exportRequest";
 import { getKeyFigures } from "./keyFigures";
 

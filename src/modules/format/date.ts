@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import type { Frequency } from "../api/types";
+import type { Frequency, Observation, SeriesRef } from "../api/types";
 import { parsePeriod, toIsoDate, type IsoDate } from "../series/period";
 
 const DAY_PATTERN = "d MMM yyyy";
@@ -27,6 +27,11 @@ export function formatPeriod(period: string): string {
   const { frequency, start } = parsePeriod(period);
   if (frequency === "H") return `H${period.slice(-1)} ${period.slice(0, 4)}`;
   return format(parseISO(start), PERIOD_PATTERNS[frequency]);
+}
+
+/** The period of an event series is the day from which its value applies. */
+export function describePeriod(series: SeriesRef, { period }: Observation): string {
+  return series.isEventSeries ? `from ${formatPeriod(period)}` : formatPeriod(period);
 }
 
 /** Formats the day of an ISO timestamp in the device's time zone. */

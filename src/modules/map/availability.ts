@@ -1,13 +1,11 @@
 import type { SeriesDimension, SeriesRef } from "../api/types";
 import { findEuCountry } from "../series/countries";
-import { countAreas, findDimension, pickMapSeries, type AreaSeries } from "./mapSeries";
+import { findDimension } from "../series/dimensions";
+import { countDistinct } from "../series/seriesList";
+import { isInDomesticCurrency } from "../series/units";
+import { countAreas, pickMapSeries, type AreaSeries } from "./mapSeries";
 
-const DOMESTIC_CURRENCY_CODE = "XDC";
 const NON_EURO_COUNTRY_CODES = ["CZ", "DK", "HU", "PL", "RO", "SE"];
-
-function hasVariation<Item>(items: Item[], getValue: (item: Item) => unknown): boolean {
-  return new Set(items.map(getValue)).size > 1;
-}
 
 function isEuCountrySeries({ dimensions }: SeriesRef): boolean {
   return dimensions.some(({ isGeography, code }) => isGeography && findEuCountry(code));
@@ -29,22 +27,22 @@ export function getMapUnavailableReason(seriesList: SeriesRef[]): string | null 
   const { dimensionId, countries } = pickMapSeries(seriesList);
   const countryCount = countAreas(countries);
   if (countryCount < 2) return "A map needs the same indicator for at least two EU countries.";
-  if (hasVariation(seriesList.filter(isEuCountrySeries), (series) => series.datasetId)) {
+  if (countDistinct(seriesList.filter(isEuCountrySeries), (series) => series.datasetId) > 1) {
     return "A map shows one indicator, but these countries’ series come from different datasets.";
   }
   if (countries.length > countryCount) {
     return "A map shows one figure per country, but this selection has several series for the same country.";
   }
-  if (countries.some(({ series }) => series.currency === DOMESTIC_CURRENCY_CODE)) {
+  if (countries.some(({ series }) => isInDomesticCurrency(series))) {
     return "These amounts are in each country’s own currency, so a map cannot compare them.";
   }
-  if (hasVariation(countries, ({ series }) => series.unit)) {
+  if (countDistinct(countries, ({ series }) => series.unit) > 1) {
     return "These countries’ series have different units, so a map cannot compare them.";
   }
   const varyingDimension = countries[0]?.series.dimensions.find(
     (dimension) =>
       dimension.id !== dimensionId &&
-      hasVariation(countries, ({ series }) => findDimension(series, dimension.id)?.code) &&
+      countDistinct(countries, ({ series }) => findDimension(series, dimension.id)?.code) > 1 &&
       !isNationalCurrency(dimension, countries),
   );
   return varyingDimension

@@ -1,5 +1,5 @@
 import { greatest } from "d3-array";
-import type { SeriesRef } from "../api/types";
+import type { Series } from "../api/types";
 import { formatPeriod } from "../format/date";
 import { roundToDecimals } from "../format/number";
 import { joinParts } from "../format/text";
@@ -14,7 +14,7 @@ export interface Choropleth extends Pick<MapValues, "period" | "periodKind"> {
   /** Such as "% of GDP · 27 EU countries · latest, Q2 2026". */
   caption: string;
   /** The country series with the most decimals. Its unit and frequency are those of all. */
-  format: SeriesRef;
+  format: Series;
   classes: ValueClass[];
   ranking: RankingRow[];
   /** The EU countries that have no value, with or without a series. */

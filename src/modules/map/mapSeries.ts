@@ -1,7 +1,9 @@
 import { greatest } from "d3-array";
-import type { SeriesDimension, SeriesRef } from "../api/types";
+import type { SeriesRef } from "../api/types";
 import { findBasketItem } from "../baskets/baskets";
 import { EURO_AREA_CODES, findEuCountry, type Country } from "../series/countries";
+import { findDimension } from "../series/dimensions";
+import { countDistinct } from "../series/seriesList";
 
 export interface AreaSeries<S extends SeriesRef> {
   area: Pick<Country, "code" | "name">;
@@ -16,12 +18,8 @@ export interface MapSeries<S extends SeriesRef> {
   euroAreas: AreaSeries<S>[];
 }
 
-export function findDimension(series: SeriesRef, dimensionId: string | undefined): SeriesDimension | undefined {
-  return series.dimensions.find(({ id }) => id === dimensionId);
-}
-
 export function countAreas(areaSeriesList: AreaSeries<SeriesRef>[]): number {
-  return new Set(areaSeriesList.map(({ area }) => area.code)).size;
+  return countDistinct(areaSeriesList, ({ area }) => area.code);
 }
 
 function listCountrySeries<S extends SeriesRef>(seriesList: S[], dimensionId: string | undefined): AreaSeries<S>[] {

@@ -2,7 +2,7 @@ import { greatest } from "d3-array";
 import type { Observation } from "../api/types";
 import { sliceObservations } from "../selection/range";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
-import { getProjectionCutoff, hasValue, isProjection, type ValuedObservation } from "../series/observations";
+import { createActualValueFilter, hasValue, type ValuedObservation, type ValueFilter } from "../series/observations";
 import { parsePeriod } from "../series/period";
 import { pickMapSeries, type AreaSeries, type MapSeries } from "./mapSeries";
 
@@ -24,8 +24,6 @@ export interface MapValues extends PeriodValues {
   countryCount: number;
 }
 
-type ObservationFilter = (observation: Observation) => boolean;
-
 function collectValues(
   areaSeriesList: AreaSeries<DisplayedSeries>[],
   findObservation: (series: DisplayedSeries) => Observation | undefined,
@@ -44,7 +42,7 @@ function findPeriodValues(mapSeries: MapSeries<DisplayedSeries>, period: string)
   return { period, countries, euroArea: collectValues(mapSeries.euroAreas, findObservation)[0] };
 }
 
-function findLastValues(mapSeries: MapSeries<DisplayedSeries>, isEligible: ObservationFilter): PeriodValues | null {
+function findLastValues(mapSeries: MapSeries<DisplayedSeries>, isEligible: ValueFilter): PeriodValues | null {
   const countries = collectValues(mapSeries.countries, ({ observations }) => observations.findLast(isEligible));
   const period = greatest(countries.map(({ observation }) => observation.period));
   if (period === undefined) return null;
@@ -61,9 +59,7 @@ function findLastValues(mapSeries: MapSeries<DisplayedSeries>, isEligible: Obser
  */
 export function findMapValues(data: SelectionData, mapPeriod: string | null): MapValues | null {
   const mapSeries = pickMapSeries(data.seriesList);
-  const projectionCutoff = getProjectionCutoff(data.today);
-  const isActual: ObservationFilter = (observation) =>
-    hasValue(observation) && !isProjection(observation, projectionCutoff);
+  const isActual = createActualValueFilter(data.today);
 
   const values =
     (mapPeriod === null ? null : findPeriodValues(mapSeries, mapPeriod)) ??

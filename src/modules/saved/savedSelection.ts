@@ -1,10 +1,10 @@
-import { least } from "d3-array";
 import * as v from "valibot";
 import type { Series, SeriesRef } from "../api/types";
 import { selectionSchema } from "../selection/selection";
 import { findUnresolvedKeys, matchesKeyPattern } from "../series/keys";
 import { findLatestPair } from "../series/observations";
 import type { IsoDate } from "../series/period";
+import { findOldestFetch } from "../series/seriesList";
 
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
@@ -30,10 +30,6 @@ export function filterSeriesByKeys<Item extends SeriesRef>(seriesList: Item[], s
   return [...new Set(seriesKeys.flatMap((key) => seriesList.filter((series) => matchesKeyPattern(series.key, key))))];
 }
 
-export function getOldestFetchTime(seriesList: { fetchedAt: string }[]): string | null {
-  return least(seriesList, (series) => Date.parse(series.fetchedAt))?.fetchedAt ?? null;
-}
-
 function getLatestPeriodByKey(seriesList: Series[], today: IsoDate): Record<string, string> {
   return Object.fromEntries(
     seriesList.flatMap(({ key, observations }) => {
@@ -48,7 +44,7 @@ export function summarizeVisit(seriesList: Series[], today: IsoDate): VisitSumma
   return {
     seriesCount: seriesList.length,
     viewedPeriodByKey: getLatestPeriodByKey(seriesList, today),
-    lastRefreshedAt: getOldestFetchTime(seriesList),
+    lastRefreshedAt: findOldestFetch(seriesList)?.fetchedAt ?? null,
   };
 }
 

@@ -3,13 +3,11 @@ import type { LatestSeries, Series } from "../api/types";
 import { joinParts } from "../format/text";
 import { getMapUnavailableReason } from "../map/availability";
 import { pickMapSeries } from "../map/mapSeries";
-import { resolveRange, sliceObservations } from "../selection/range";
 import { buildSelectionData } from "../selection/selectionData";
-import { findLatestPair } from "../series/observations";
-import { parsePeriod, type IsoDate } from "../series/period";
-import { getIndicatorTitle } from "../series/titles";
+import { toLatestSeries } from "../series/latestSeries";
+import type { IsoDate } from "../series/period";
+import { getIndicatorTitle, getTitleWithArea } from "../series/titles";
 import type { SavedSelection } from "./savedSelection";
-import { getTitleWithArea } from "./title";
 
 /** The one figure that stands for a saved selection in the list. */
 export interface SelectionFigure {
@@ -36,14 +34,6 @@ export function pickFigure(saved: SavedSelection, seriesList: LatestSeries[]): S
   }
   const series = firstNewSeries ?? seriesList[0];
   return series ? { series, label: getTitleWithArea(series), isNew } : null;
-}
-
-function toLatestSeries(series: Series, today: IsoDate): LatestSeries | null {
-  const latestPair = findLatestPair(series.observations, today);
-  if (!latestPair) return null;
-  const { start } = resolveRange(["D", "W"].includes(series.frequency) ? "1Y" : "5Y", [series], today);
-  const sparkline = sliceObservations(series, { start, end: parsePeriod(latestPair.latest.period).end });
-  return { ...series, ...latestPair, sparkline };
 }
 
 /** Null if the transformation no longer suits the series, since their level is not what was saved. */

@@ -2,6 +2,7 @@ import { groups, sort } from "d3-array";
 import type { DatasetResponse, Facet } from "../api/types";
 import { FREQUENCY_LABELS } from "../format/date";
 import { EURO_AREA_CODES, findEuCountry } from "../series/countries";
+import { findDimension } from "../series/dimensions";
 import type { Filter, FilterOption, FilterValues } from "./filters";
 import type { SearchCriteria } from "./searchRequest";
 
@@ -83,13 +84,14 @@ function selectOptions(dimension: Dimension | undefined, isSelected: (code: stri
 
 /** Converts the filters of a search across datasets to the codes of one dataset. Codes that it lacks are dropped. */
 export function convertCrossDatasetFilters(
-  { dimensions }: Structure,
+  dataset: Structure,
   { frequencies = [], areaCodes = [] }: Pick<SearchCriteria, "frequencies" | "areaCodes">,
 ): FilterValues {
-  const findDimension = (dimensionId: string): Dimension | undefined => dimensions.find(({ id }) => id === dimensionId);
-  const areaDimension = AREA_DIMENSION_IDS.map(findDimension).find(Boolean);
+  const areaDimension = AREA_DIMENSION_IDS.map((id) => findDimension(dataset, id)).find(Boolean);
   return {
-    ...selectOptions(findDimension(FREQUENCY_DIMENSION_ID), (code) => frequencies.includes(getFrequency(code))),
+    ...selectOptions(findDimension(dataset, FREQUENCY_DIMENSION_ID), (code) =>
+      frequencies.includes(getFrequency(code)),
+    ),
     ...selectOptions(areaDimension, (code) => areaCodes.includes(getCrossDatasetAreaCode(code))),
   };
 }

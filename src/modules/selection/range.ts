@@ -1,7 +1,14 @@
-import { bisector, greatest, least } from "d3-array";
+import { greatest, least } from "d3-array";
 import type { Observation, Series } from "../api/types";
 import { formatPeriod } from "../format/date";
-import { findLatestPair, getSuspension, hasValue, isStillInForce } from "../series/observations";
+import {
+  findLatestPair,
+  getSuspension,
+  hasValue,
+  isStillInForce,
+  periodEndBisector,
+  periodStartBisector,
+} from "../series/observations";
 import { addToDate, parsePeriod, type DateInterval, type IsoDate } from "../series/period";
 import type { Range, RangePreset } from "./selection";
 
@@ -12,9 +19,6 @@ const PRESET_DESCRIPTIONS: Record<RangePreset, string> = {
   "10Y": "last 10 years",
   Max: "whole history",
 };
-
-const startBisector = bisector((observation: Observation) => parsePeriod(observation.period).start);
-const endBisector = bisector((observation: Observation) => parsePeriod(observation.period).end);
 
 interface SeriesExtent extends DateInterval {
   /** The last day that has an actual figure. Projections lie between it and `end`. */
@@ -55,8 +59,8 @@ function isInForceOn(series: Series, observation: Observation, date: IsoDate): b
  */
 export function sliceObservations(series: Series, interval: DateInterval): Observation[] {
   const { observations } = series;
-  const startIndex = endBisector.left(observations, interval.start);
-  const endIndex = startBisector.right(observations, interval.end);
+  const startIndex = periodEndBisector.left(observations, interval.start);
+  const endIndex = periodStartBisector.right(observations, interval.end);
   const earlier = observations[startIndex - 1];
   const includesEarlier =
     earlier && observations[startIndex]?.period !== interval.start && isInForceOn(series, earlier, interval.start);

@@ -26,8 +26,10 @@ export function buildSelectionData(
   today: IsoDate,
 ): SelectionData {
   const transformation = isApplicable(selection.transformation, sourceSeries) ? selection.transformation : "level";
-  const interval = resolveRange(selection.range, sourceSeries, today);
-  const { title, seriesList } = applyTransformation(transformation, sourceSeries, interval);
+  const sourceInterval = resolveRange(selection.range, sourceSeries, today);
+  const { title, seriesList } = applyTransformation(transformation, sourceSeries, sourceInterval);
+  // A difference ends with the earlier of its two series, which can be before `sourceInterval` starts.
+  const interval = transformation === "difference" ? resolveRange(selection.range, seriesList, today) : sourceInterval;
   return {
     title,
     transformation,

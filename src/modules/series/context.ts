@@ -1,7 +1,7 @@
 import type { Series } from "../api/types";
 import { formatPeriod } from "../format/date";
 import { roundToDecimals, type DecimalSeparator } from "../format/number";
-import { getProjectionCutoff, hasValue, isProjection } from "./observations";
+import { createActualValueFilter } from "./observations";
 import { addToDate, parsePeriod, type IsoDate } from "./period";
 import { describeLastMove } from "./policyRate";
 
@@ -9,10 +9,7 @@ import { describeLastMove } from "./policyRate";
 const MIN_BEATEN_COUNT = 4;
 
 function describeExtreme(series: Series, today: IsoDate): string | null {
-  const projectionCutoff = getProjectionCutoff(today);
-  const earlier = series.observations
-    .filter(hasValue)
-    .filter((observation) => !isProjection(observation, projectionCutoff));
+  const earlier = series.observations.filter(createActualValueFilter(today));
   const latest = earlier.pop();
   const [first, previous] = [earlier.at(0), earlier.at(-1)];
   if (!latest || !first || !previous) return null;

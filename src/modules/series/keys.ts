@@ -1,3 +1,5 @@
+import { superset } from "d3-array";
+
 /** The most series that the server resolves for one key pattern. */
 const MAX_KEY_COMBINATIONS = 300;
 
@@ -33,6 +35,15 @@ export function compileKeyPattern(keyPattern: string): RegExp {
 
 export function matchesKeyPattern(seriesKey: string, keyPattern: string): boolean {
   return compileKeyPattern(keyPattern).test(seriesKey);
+}
+
+/** Whether `outerPattern` matches every key that `innerPattern` does. Neither has a wildcard. */
+export function containsKeyPattern(outerPattern: string, innerPattern: string): boolean {
+  const [outerSegments, innerSegments] = [outerPattern.split("."), innerPattern.split(".")];
+  return (
+    outerSegments.length === innerSegments.length &&
+    innerSegments.every((segment, index) => superset(outerSegments[index]!.split("+"), segment.split("+")))
+  );
 }
 
 /** Returns the entries of `keyPatterns` that match no series of `seriesList`. */

@@ -42,14 +42,22 @@ describe("isDiscontinued", () => {
     ["2025", false],
     ["2024", true],
   ])("judges a series that ends in %s: %s", (period, expected) => {
-    expect(isDiscontinued(buildSeries({ [period]: 1 }), period, TODAY)).toBe(expected);
+    expect(isDiscontinued(buildSeries({ [period]: 1 }), period)).toBe(expected);
   });
 
   it("does not flag Friday's rate on a Sunday", () => {
-    expect(isDiscontinued(buildSeries({ "2027-01-08": 1 }), "2027-01-08", "2027-01-10")).toBe(false);
+    const series = buildSeries({ "2027-01-08": 1 }, { fetchedAt: "2027-01-10T12:00:00Z" });
+
+    expect(isDiscontinued(series, "2027-01-08")).toBe(false);
+  });
+
+  it("does not flag an old cached copy that was up to date when it was fetched", () => {
+    const series = buildSeries({ "2026-11-02": 1 }, { fetchedAt: "2026-11-03T12:00:00Z" });
+
+    expect(isDiscontinued(series, "2026-11-02")).toBe(false);
   });
 
   it("does not flag an event series whose rate has not changed for years", () => {
-    expect(isDiscontinued(buildSeries({ "2019-09-18": 1 }, { isEventSeries: true }), "2019-09-18", TODAY)).toBe(false);
+    expect(isDiscontinued(buildSeries({ "2019-09-18": 1 }, { isEventSeries: true }), "2019-09-18")).toBe(false);
   });
 });

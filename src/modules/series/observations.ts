@@ -1,7 +1,11 @@
-import type { Frequency, Observation, Series, SeriesRef } from "../api/types";
-import { addToDate, parsePeriod, type DateInterval, type IsoDate } from "./period";
+import { bisector } from "d3-array";
+import { parseISO } from "date-fns/parseISO";
+import type { Frequency, LatestSeries, Observation, Series, SeriesRef } from "../api/types";
+import { addToDate, parsePeriod, toIsoDate, type DateInterval, type IsoDate } from "./period";
 
 export type ValuedObservation = Observation & { value: number };
+
+export type ValueFilter = (observation: Observation) => observation is ValuedObservation;
 
 export interface LatestPair {
   latest: ValuedObservation;
@@ -13,6 +17,9 @@ const DISCONTINUED_AFTER_DAYS: Record<Frequency, number> = { D: 14, W: 35, M: 12
 
 // The ECB ran variable rate tenders in this interval, so no fixed rate applied. The series has no row that says so.
 const FIXED_RATE_SUSPENSION: DateInterval = { start: "2000-06-28", end: "2008-10-14" };
+
+export const periodStartBisector = bisector((observation: Observation) => parsePeriod(observation.period).start);
+export const periodEndBisector = bisector((observation: Observation) => parsePeriod(observation.period).end);
 
 export function hasValue(observation: Observation): observation is ValuedObservation {
   return observation.value !== null;
@@ -27,10 +34,14 @@ export function isProjection(observation: Observation, projectionCutoff: IsoDate
   return observation.status === "F" || parsePeriod(observation.period).end > projectionCutoff;
 }
 
-function findLastPair(
-  observations: Observation[],
-  isEligible: (observation: Observation) => observation is ValuedObservation,
-): LatestPair | null {
+/** Returns a filter for the observations that have a value and are not projections. */
+export function createActualValueFilter(today: IsoDate): ValueFilter {
+  const projectionCutoff = getProjectionCutoff(today);
+  return (observation): observation is ValuedObservation =>
+    hasValue(observation) && !isProjection(observation, projectionCutoff);
+}
+
+function findLastPair(observations: Observation[], isEligible: ValueFilter): LatestPair | null {
   const latest = observations.findLast(isEligible);
   if (!latest) return null;
   const previous = observations.slice(0, observations.lastIndexOf(latest)).findLast(isEligible);
@@ -39,10 +50,7 @@ function findLastPair(
 
 /** Returns the last two values that are not projections, or the last two projections if there is nothing else. */
 export function findLatestPair(observations: Observation[], today: IsoDate): LatestPair | null {
-  const projectionCutoff = getProjectionCutoff(today);
-  const isActual = (observation: Observation): observation is ValuedObservation =>
-    hasValue(observation) && !isProjection(observation, projectionCutoff);
-  return findLastPair(observations, isActual) ?? findLastPair(observations, hasValue);
+  return findLastPair(observations, createActualValueFilter(today)) ?? findLastPair(observations, hasValue);
 }
 
 /** Whether `series` is an event series whose last value holds until today. */
@@ -56,7 +64,8 @@ export function getSuspension(series: SeriesRef): DateInterval | null {
   return series.isEventSeries && series.key.includes(".MRR_FR.") ? FIXED_RATE_SUSPENSION : null;
 }
 
-export function isDiscontinued(series: SeriesRef, latestPeriod: string, today: IsoDate): boolean {
+/** Judged on the day of the fetch: an old cached copy does not show that the ECB has published nothing since. */
+export function isDiscontinued(series: Series | LatestSeries, latestPeriod: string): boolean {
   const deadline = addToDate(parsePeriod(latestPeriod).end, { days: DISCONTINUED_AFTER_DAYS[series.frequency] });
-  return !series.isEventSeries && deadline < today;
+  return !series.isEventSeries && deadline < toIsoDate(parseISO(series.fetchedAt));
 }

@@ -2,6 +2,7 @@ import { rollup } from "d3-array";
 import type { SeriesRef } from "../api/types";
 import { findBasketItem } from "../baskets/baskets";
 import { joinParts } from "../format/text";
+import { findDimension } from "./dimensions";
 
 type PartGetter = (series: SeriesRef) => string | undefined;
 
@@ -10,8 +11,9 @@ export function getIndicatorTitle(series: SeriesRef): string {
   return findBasketItem(series.key)?.title ?? series.indicator;
 }
 
-function countDistinct(values: unknown[]): number {
-  return new Set(values).size;
+/** A short title that stands alone, such as "Core inflation · Italy". */
+export function getTitleWithArea(series: SeriesRef): string {
+  return joinParts(getIndicatorTitle(series), series.area?.name);
 }
 
 /**
@@ -22,7 +24,7 @@ export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
   if (seriesList.length === 1) return seriesList.map(getIndicatorTitle);
 
   const leadingParts = [seriesList.map(getIndicatorTitle), seriesList.map((series) => series.area?.name)].filter(
-    (parts) => countDistinct(parts) > 1,
+    (parts) => new Set(parts).size > 1,
   );
   let labels = seriesList.map((_, index) => joinParts(...leadingParts.map((parts) => parts[index])));
 
@@ -30,7 +32,7 @@ export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
   const dimensionGetters = [...dimensionIds].map(
     (dimensionId): PartGetter =>
       (series) =>
-        series.dimensions.find(({ id }) => id === dimensionId)?.label,
+        findDimension(series, dimensionId)?.label,
   );
   for (const getPart of [...dimensionGetters, (series: SeriesRef) => series.key]) {
     const countByLabel = rollup(
@@ -43,7 +45,7 @@ export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
       const label = labels[index] ?? "";
       return joinParts(label, countByLabel.get(label) !== 1 && getPart(series));
     });
-    if (countDistinct(extendedLabels) > countByLabel.size) labels = extendedLabels;
+    if (new Set(extendedLabels).size > countByLabel.size) labels = extendedLabels;
   }
   return labels;
 }

@@ -1,6 +1,5 @@
 import { bisector, greatest } from "d3-array";
 import type { Observation, Series } from "../api/types";
-import { buildTableRows } from "../selection/tableRows";
 import { computePercentChange, subtractValues } from "../series/change";
 import { hasValue } from "../series/observations";
 import { countDaysBetween, parsePeriod, type DateInterval, type IsoDate } from "../series/period";
@@ -80,11 +79,15 @@ export function computeIndex(series: Series, baseDate: IsoDate): Observation[] {
   return series.observations.map((observation) => deriveObservation(observation, base?.value, divideByBase));
 }
 
+/** Returns one observation for each period that both series have. */
 export function computeDifferences(minuend: Series, subtrahend: Series): Observation[] {
-  return buildTableRows([minuend, subtrahend]).map(({ period, observations: [first, second] }) => {
+  const subtrahendByPeriod = new Map(subtrahend.observations.map((observation) => [observation.period, observation]));
+  return minuend.observations.flatMap((first) => {
+    const second = subtrahendByPeriod.get(first.period);
+    if (!second) return [];
     // A difference is no firmer than the less certain of its two values.
-    const statuses = [first?.status, second?.status].filter((status) => status && status !== "A");
+    const statuses = [first.status, second.status].filter((status) => status && status !== "A");
     const status = statuses.includes("F") ? "F" : (statuses[0] ?? "A");
-    return deriveObservation({ period, status, value: first?.value ?? null }, second?.value, subtractValues);
+    return deriveObservation({ ...first, status }, second.value, subtractValues);
   });
 }

@@ -98,11 +98,23 @@ describe("difference", () => {
   const germany = buildCountrySeries("DE", { "2026-02": 2.4, "2026-03": 2.8, "2026-04": 2.9 });
 
   it("matches periods by calendar", () => {
-    expect(getValues("difference", [italy, germany])).toEqual([null, 1.2, 0.9, null]);
+    expect(getValues("difference", [italy, germany])).toEqual([1.2, 0.9]);
   });
 
   it("names the order of subtraction in the title", () => {
     expect(transformSeries("difference", [italy, germany]).title).toBe("Inflation, Italy minus Germany");
+  });
+
+  it("counts a preset back from the last period that both series have", () => {
+    const seriesList = [buildCountrySeries("IT", { 2020: 3, 2026: 4 }), buildCountrySeries("DE", { 2020: 1 })];
+
+    expect(getValues("difference", seriesList, "1Y")).toEqual([2]);
+  });
+
+  it("is as old as the earlier fetch of its two series", () => {
+    const age = { fetchedAt: "2026-12-01T12:00:00Z", isStale: true };
+
+    expect(transformSeries("difference", [italy, { ...germany, ...age }]).seriesList).toMatchObject([age]);
   });
 
   it("falls back on the level when one series is left", () => {

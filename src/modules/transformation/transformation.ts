@@ -2,7 +2,9 @@ import type { Series } from "../api/types";
 import { formatPeriod } from "../format/date";
 import type { Transformation } from "../selection/selection";
 import type { DateInterval } from "../series/period";
+import { findOldestFetch } from "../series/seriesList";
 import { getDistinguishingLabels, getIndicatorTitle, getSelectionTitle } from "../series/titles";
+import { getComparableUnit } from "../series/units";
 import {
   computeDifferences,
   computeIndex,
@@ -34,9 +36,8 @@ function supportsRatios(series: Series): boolean {
 }
 
 function supportsDifference([first, second]: [Series, Series]): boolean {
-  // Domestic currency is a different unit in each country.
-  const isSameCurrency = first.currency !== "XDC" || first.area?.code === second.area?.code;
-  return first.unit === second.unit && first.frequency === second.frequency && isSameCurrency;
+  const isSameUnit = getComparableUnit(first) === getComparableUnit(second) && first.unit === second.unit;
+  return isSameUnit && first.frequency === second.frequency;
 }
 
 export function isApplicable(transformation: Transformation, seriesList: Series[]): boolean {
@@ -110,6 +111,11 @@ function transformToDifference([first, second]: [LabelledSeries, LabelledSeries]
     datasetId: listDistinct("datasetId"),
     datasetName: listDistinct("datasetName"),
     dimensions: [],
+    published: first.published && second.published,
+    successorDatasetId: first.successorDatasetId ?? second.successorDatasetId,
+    updatedAt: null,
+    fetchedAt: findOldestFetch([first, second])!.fetchedAt,
+    isStale: first.isStale || second.isStale,
     decimals: Math.max(first.decimals, second.decimals),
     observations: computeDifferences(first, second),
   };
