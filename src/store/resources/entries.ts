@@ -1,6 +1,6 @@
-import { getRequestKey, type Route } from "../../modules/api/resources";
+import { getRequestKey, isSeriesRoute, type Route } from "../../modules/api/resources";
 import type { LatestSeries, Observation, Series, SeriesRef } from "../../modules/api/types";
-import { isExpired, type CacheEntry } from "../../modules/cache/cacheEntry";
+import { isExpired, isFetchedLater, type CacheEntry } from "../../modules/cache/cacheEntry";
 import { findLatestPair } from "../../modules/series/observations";
 import { toIsoDate } from "../../modules/series/period";
 import type { EntryByRequestKey } from "./resourcesSlice";
@@ -17,17 +17,17 @@ function isSameFigure(a: Observation | null | undefined, b: Observation | null):
   return a?.period === b?.period && a?.value === b?.value && a?.status === b?.status;
 }
 
-/** Whether the same series was cached later through the other series route, with different figures. */
+/** Whether the other series route has a later fetch of the same series, with different figures. */
 export function isSuperseded(entries: EntryByRequestKey, route: Route, entry: CacheEntry): boolean {
-  if (route !== "series" && route !== "latest") return false;
+  if (!isSeriesRoute(route)) return false;
   const { key } = entry.payload as SeriesRef;
   const historyEntry = entries[getRequestKey("series", key)];
   const latestEntry = entries[getRequestKey("latest", key)];
   if (!historyEntry || !latestEntry) return false;
 
-  const newestCachedAt = Math.max(historyEntry.cachedAt, latestEntry.cachedAt);
-  if (entry.cachedAt === newestCachedAt) return false;
-  const historyPair = findLatestPair((historyEntry.payload as Series).observations, toIsoDate(newestCachedAt));
+  const otherEntry = route === "series" ? latestEntry : historyEntry;
+  if (!isFetchedLater(otherEntry, entry)) return false;
+  const historyPair = findLatestPair((historyEntry.payload as Series).observations, toIsoDate(otherEntry.cachedAt));
   const { latest, previous } = latestEntry.payload as LatestSeries;
   return !isSameFigure(historyPair?.latest, latest) || !isSameFigure(historyPair?.previous, previous);
 }

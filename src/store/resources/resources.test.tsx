@@ -145,8 +145,9 @@ describe("on screen", () => {
   it("a basket row follows a newer figure that the Series view loaded", async () => {
     await app.start();
     await screen.findByText("1.0844");
-    app.api.setSeries([buildSeries({ "2027-01-07": 1.0844, "2027-01-08": 1.2345 })]);
     app.currentTime += 1_000;
+    const fetchedAt = new Date(app.currentTime).toISOString();
+    app.api.setSeries([buildSeries({ "2027-01-07": 1.0844, "2027-01-08": 1.2345 }, { fetchedAt })]);
     await openBasketSeries("Exchange rates", "US dollar");
     await screen.findByText("About this series");
 

@@ -1,13 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
-import { least } from "d3-array";
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useEffect, useId, useMemo } from "react";
 import { AppState } from "react-native";
 import { shallowEqual } from "react-redux";
 import type { RequestFailure } from "../../modules/api/client";
 import { getRequestKey, type PayloadByRoute, type Route } from "../../modules/api/resources";
 import type { DataOrigin } from "../../modules/api/types";
+import { findOldestFetch } from "../../modules/series/seriesList";
 import { useAppDispatch, useAppSelector } from "../hooks";
 import { isSuperseded, resolveEntries } from "./entries";
+import { subscriptionEnded, subscriptionStarted } from "./resourcesSlice";
 import { loadResources } from "./thunks";
 
 const STALE_REFETCH_DELAY_MS = 15_000;
@@ -28,6 +29,16 @@ export interface Resources<Payload> extends LoadState {
   /** The payloads of all ids, in their order, without repeats. A key pattern has one for each of its series. */
   items: Payload[];
   getFailure: (id: string) => RequestFailure | null;
+}
+
+/** Keeps the entries of `ids` in memory while the caller is mounted. */
+function useSubscription(route: Route, ids: string[]): void {
+  const dispatch = useAppDispatch();
+  const subscriptionId = useId();
+  useEffect(() => {
+    dispatch(subscriptionStarted({ id: subscriptionId, requestKeys: ids.map((id) => getRequestKey(route, id)) }));
+    return () => void dispatch(subscriptionEnded(subscriptionId));
+  }, [dispatch, subscriptionId, route, ids]);
 }
 
 /** Loads on focus, on return from the background and when the connection changes. */
@@ -76,6 +87,7 @@ export function useResources<R extends Route>(route: R, requestedIds: string[]):
   );
   const isOffline = useAppSelector((state) => !state.network.isOnline);
   const isStale = entries.some((entry) => entry.isStale);
+  useSubscription(route, ids);
   useAutomaticLoad(route, ids, isStale, hasSupersededEntry);
 
   const items = useMemo(() => entries.map((entry) => entry.payload as PayloadByRoute[R]), [entries]);
@@ -84,8 +96,8 @@ export function useResources<R extends Route>(route: R, requestedIds: string[]):
 
   return {
     items,
-    origin: least(entries, (entry) => Date.parse(entry.fetchedAt)) ?? null,
-    isLoading: requests.some((request) => request?.isPending ?? true),
+    origin: findOldestFetch(entries),
+    isLoading: requests.some((request) => !request || request.pendingLoadId !== null),
     isOffline,
     isStale,
     failure: failures.find(({ reason }) => reason !== "no_data") ?? failures[0] ?? null,

@@ -3,11 +3,15 @@ import * as SplashScreen from "expo-splash-screen";
 import { Text } from "react-native";
 import { createFakeAdapters } from "../../../dev/adapters/fakeAdapters";
 import { AdaptersContext } from "../../adapters/AdaptersContext";
-import { ToastHost } from "../../components/Toast";
 import { StoreProvider } from "../StoreProvider";
+import { useStorageProblem } from "./hooks";
 
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.useFakeTimers();
+
+function StorageProblemText() {
+  return <Text>{useStorageProblem()}</Text>;
+}
 
 describe("while the read of stored state hangs", () => {
   beforeEach(() => {
@@ -17,8 +21,7 @@ describe("while the read of stored state hangs", () => {
     render(
       <AdaptersContext value={adapters}>
         <StoreProvider apiUrl="">
-          <Text>Home</Text>
-          <ToastHost />
+          <StorageProblemText />
         </StoreProvider>
       </AdaptersContext>,
     );
@@ -28,14 +31,13 @@ describe("while the read of stored state hangs", () => {
     act(() => jest.advanceTimersByTime(2_999));
 
     expect(SplashScreen.hide).not.toHaveBeenCalled();
-    expect(screen.queryByText("Home")).toBeNull();
+    expect(screen.toJSON()).toBeNull();
   });
 
-  it("opens the app with a notice after 3 s", () => {
+  it("opens the app and reports the delay after 3 s", () => {
     act(() => jest.advanceTimersByTime(3_000));
 
     expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
-    expect(screen.getByText("Home")).toBeOnTheScreen();
-    expect(screen.getByText("Your selections and settings are still loading.")).toBeOnTheScreen();
+    expect(screen.getByText("readDelayed")).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,5 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
-import { useStorageProblemToast } from "../../components/saved/useStorageNotice";
 import { useAppDispatch, useAppSelector } from "../hooks";
 import { readTimedOut } from "./storageStatusSlice";
 import { loadStoredState } from "./storageThunks";
@@ -15,7 +14,6 @@ void SplashScreen.preventAutoHideAsync();
 export function StoredStateGate({ children }: { children: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
   const isReading = useAppSelector((state) => state.storageStatus === "reading");
-  useStorageProblemToast();
 
   useEffect(() => {
     if (!isReading) return SplashScreen.hide();
