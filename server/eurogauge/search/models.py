@@ -7,7 +7,7 @@ from sqlmodel import Field, SQLModel
 
 
 class Tier(IntEnum):
-    """The first sort key of search results."""
+    """Among equally good matches, a lower tier ranks first."""
 
     BASKET = 0
     BASKET_COUNTRY = 1

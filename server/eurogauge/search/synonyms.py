@@ -2,9 +2,10 @@
 
 # Singular query word -> alternatives. An alternative matches if each of its words does.
 SYNONYMS = {
-    # Areas. Adjectives that are a prefix of their country, such as "german", need no entry.
+    # Areas
     "america": ["us", "united states"],
     "american": ["us", "united states"],
+    "australia": ["australian"],
     "austrian": ["austria"],
     "belgian": ["belgium"],
     "britain": ["uk", "united kingdom", "sterling"],
@@ -14,6 +15,7 @@ SYNONYMS = {
     "china": ["chinese"],
     "croatian": ["croatia"],
     "cypriot": ["cyprus"],
+    "czech": ["czechia"],
     "czechia": ["czech"],
     "danish": ["denmark"],
     "denmark": ["danish"],
@@ -24,12 +26,14 @@ SYNONYMS = {
     "eurozone": ["euro area"],
     "finnish": ["finland"],
     "french": ["france"],
+    "german": ["germany"],
     "greek": ["greece"],
     "holland": ["netherlands"],
     "hungarian": ["hungary"],
     "hungary": ["hungarian"],
     "irish": ["ireland"],
     "italian": ["italy"],
+    "japan": ["japanese"],
     "latvian": ["latvia"],
     "lithuanian": ["lithuania"],
     "maltese": ["malta"],
@@ -40,6 +44,7 @@ SYNONYMS = {
     "portuguese": ["portugal"],
     "republic": ["czechia", "slovakia"],
     "romanian": ["romania"],
+    "slovak": ["slovakia"],
     "slovenian": ["slovenia"],
     "spanish": ["spain"],
     "sweden": ["swedish"],

@@ -53,6 +53,14 @@ async def test_a_prefix_with_too_many_completions_still_matches(indexed_server, 
     assert keys == ["MIR.M.ES.B.A2C.AM.R.A.2250.EUR.N"]
 
 
+async def test_a_whole_word_ranks_above_a_prefix_in_a_basket_series(indexed_server):
+    keys = await find_keys(indexed_server, query="house")
+
+    house_purchase_index = keys.index("MIR.M.ES.B.A2C.AM.R.A.2250.EUR.N")
+    household_loans_index = keys.index("BSI.M.U2.Y.U.A20T.A.I.U2.2250.Z01.A")
+    assert house_purchase_index < household_loans_index
+
+
 async def test_a_superseded_series_ranks_last(indexed_server):
     keys = await find_keys(indexed_server, query="germany")
 
