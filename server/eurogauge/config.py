@@ -24,11 +24,14 @@ class Settings(BaseSettings):
     series_ttl_seconds: NonNegativeFloat = 300
     series_retention_days: PositiveInt = 90
     # Below the app's 15 s timeout, so that the app receives an answer.
-    fetch_wait_seconds: PositiveFloat = 12
+    request_timeout_seconds: PositiveFloat = 14
+    # Leaves time to build the responses of all the requests that waited for one fetch.
+    fetch_wait_seconds: PositiveFloat = 11
     revalidation_wait_seconds: PositiveFloat = 2
 
-    # A search that needs a larger listing asks for narrower filters.
+    # A search that needs a larger or slower listing asks for narrower filters.
     listing_max_series: PositiveInt = 10_000
+    listing_timeout_seconds: PositiveFloat = 20
     listing_wait_seconds: NonNegativeFloat = 1
 
     @field_validator("cors_origins", mode="before")

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
@@ -12,6 +13,10 @@ from eurogauge.ecb.client import EcbClient
 from eurogauge.ecb.pacer import BackgroundPacer
 from eurogauge.search.polled_loads import PolledLoads
 from eurogauge.shared_tasks import SharedTasks
+from eurogauge.workers import limit_worker_count
+
+# A writer holds a database connection while it waits for its dataset's lock. The rest stay free for reads.
+MAX_HISTORY_WRITERS = 3
 
 
 @dataclass(frozen=True)
@@ -25,12 +30,14 @@ class AppContext:
     pacer: BackgroundPacer
     tasks: SharedTasks
     polled_loads: PolledLoads
+    history_write_semaphore: asyncio.Semaphore
 
 
 @asynccontextmanager
 async def open_context(
     settings: Settings, source_name: str, ecb_transport: httpx.AsyncBaseTransport | None
 ) -> AsyncIterator[AppContext]:
+    limit_worker_count()
     async with AsyncExitStack() as stack:
         engine = create_database_engine(settings.database_url)
         stack.push_async_callback(engine.dispose)
@@ -49,6 +56,7 @@ async def open_context(
             pacer=BackgroundPacer(settings.ecb_background_interval_seconds),
             tasks=tasks,
             polled_loads=PolledLoads(tasks),
+            history_write_semaphore=asyncio.Semaphore(MAX_HISTORY_WRITERS),
         )
 
 

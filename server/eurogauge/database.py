@@ -1,6 +1,7 @@
 from pydantic_core import from_json, to_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -30,3 +31,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def acquire_advisory_lock(session: AsyncSession, name: str) -> None:
+    """The lock applies across instances, and is held until the transaction ends."""
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(name))))

@@ -17,6 +17,7 @@ from eurogauge.errors import (
     RejectedRequestError,
     ResponseTooLargeError,
     UnavailableError,
+    UpstreamTimeoutError,
 )
 from eurogauge.schemas import ErrorResponse
 
@@ -28,6 +29,7 @@ STATUS_BY_ERROR_TYPE = {
     ResponseTooLargeError: HTTPStatus.UNPROCESSABLE_ENTITY,
     NoDataError: HTTPStatus.NOT_FOUND,
     UnavailableError: HTTPStatus.SERVICE_UNAVAILABLE,
+    UpstreamTimeoutError: HTTPStatus.SERVICE_UNAVAILABLE,
 }
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {

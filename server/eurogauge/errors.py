@@ -17,6 +17,10 @@ class UnavailableError(EurogaugeError):
     """The ECB failed, sent a malformed message or did not answer in time."""
 
 
+class UpstreamTimeoutError(UnavailableError):
+    """The ECB answered 504, or a request to it was abandoned at its timeout."""
+
+
 class RejectedRequestError(EurogaugeError):
     """The ECB answered 400, which it does for a key with the wrong number of segments."""
 

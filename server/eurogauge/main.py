@@ -17,6 +17,7 @@ from eurogauge.jobs import create_scheduler
 from eurogauge.rate_limit import ClientRateLimiter
 from eurogauge.search.router import router as search_router
 from eurogauge.series.router import router as series_router
+from eurogauge.timeouts import limit_request_duration
 
 ECB_SOURCE_NAME = "European Central Bank"
 # Higher levels take several times as long on a daily history, and save little.
@@ -52,7 +53,8 @@ def create_app(
     register_error_handlers(app)
 
     rate_limit = Depends(ClientRateLimiter(settings.rate_limit_per_minute).check_request)
+    request_timeout = Depends(limit_request_duration, scope="function")
     for router in DATA_ROUTERS:
-        app.include_router(router, dependencies=[rate_limit], responses=ERROR_RESPONSES)
+        app.include_router(router, dependencies=[rate_limit, request_timeout], responses=ERROR_RESPONSES)
     app.include_router(health_router)
     return app

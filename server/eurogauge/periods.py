@@ -16,6 +16,9 @@ class DateRange(NamedTuple):
     end: date
 
 
+UNBOUNDED_RANGE = DateRange(date.min, date.max)
+
+
 def build_month_range(year: int, last_month: int, month_count: int) -> DateRange:
     start = date(year, last_month - month_count + 1, 1)
     _, day_count = calendar.monthrange(year, last_month)

@@ -23,6 +23,12 @@ TEST_SETTINGS = {
     "ecb_background_interval_seconds": 0,
     "ecb_retry_delay_seconds": 0,
     "scheduler_enabled": False,
+    # Long enough never to elapse on a busy machine.
+    "fetch_wait_seconds": 60,
+    "listing_timeout_seconds": 60,
+    "listing_wait_seconds": 60,
+    "request_timeout_seconds": 60,
+    "revalidation_wait_seconds": 60,
 }
 
 
@@ -64,3 +70,8 @@ async def start_server(database_url, monkeypatch):
             return Server(app, await stack.enter_async_context(client), app.state.context)
 
         yield start_app
+
+
+@pytest.fixture
+async def server(start_server, ecb):
+    return await start_server(ecb)

@@ -10,8 +10,6 @@ import pytest
 
 from dev.fake_ecb.app import create_fake_ecb
 
-# Long enough never to elapse on a busy machine.
-LONG_WAITS = {"fetch_wait_seconds": 60, "listing_wait_seconds": 60}
 TABLES = ("stored_dataset", "stored_structure", "stored_listing")
 FAKE_ECB = create_fake_ecb()
 
@@ -46,11 +44,6 @@ class ControlledEcb(httpx.ASGITransport):
 @pytest.fixture
 def ecb():
     return ControlledEcb()
-
-
-@pytest.fixture
-async def server(start_server, ecb):
-    return await start_server(ecb, **LONG_WAITS)
 
 
 def backdate_fetches(server, tables=TABLES, **interval):

@@ -1,6 +1,8 @@
+import asyncio
 import json
 
 import httpx
+import psycopg
 import pytest
 from alembic import command
 
@@ -29,6 +31,20 @@ async def test_answers_503_when_the_database_is_unavailable(start_server, databa
     response = await server.client.get(path)
 
     assert (response.status_code, response.json()) == (503, {"detail": "the database is unavailable"})
+
+
+async def test_answers_503_when_a_database_query_outlasts_the_request_timeout(start_server, database_url):
+    server = await start_server(StubEcb(), request_timeout_seconds=0.1)
+    await server.client.get("/health")
+
+    with psycopg.connect(database_url) as connection:
+        connection.execute("LOCK TABLE stored_pattern")
+        response = await asyncio.wait_for(server.client.get("/series?key=EXR.D.USD.EUR.SP00.A"), timeout=30)
+
+    assert (response.status_code, response.json()) == (
+        503,
+        {"detail": "the server did not answer within 0.1 s"},
+    )
 
 
 async def test_answers_429_with_retry_after_above_the_rate_limit(start_server):

@@ -1,8 +1,6 @@
 """Serves the stored catalog and structures. Missing ones are awaited; expired ones refresh meanwhile."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from datetime import datetime
 
 from eurogauge.context import AppContext
@@ -24,21 +22,11 @@ from eurogauge.datasets.schemas import (
     DimensionWithCodes,
 )
 from eurogauge.datasets.store import select_catalog, select_dimensions
-from eurogauge.errors import NoDataError, UnavailableError
+from eurogauge.errors import NoDataError
 from eurogauge.featured import FEATURED_ENTRIES
+from eurogauge.timeouts import limit_fetch_wait
 
 FEATURED_DATASET_IDS = {pattern.dataset_id for entry in FEATURED_ENTRIES for pattern in entry.patterns}
-
-
-@asynccontextmanager
-async def limit_fetch_wait(context: AppContext) -> AsyncIterator[None]:
-    """Bound the total wait of the enclosed `get_catalog` and `get_structure` calls. Their loads go on."""
-    timeout_seconds = context.settings.fetch_wait_seconds
-    try:
-        async with asyncio.timeout(timeout_seconds):
-            yield
-    except TimeoutError as error:
-        raise UnavailableError(f"the ECB did not answer within {timeout_seconds:g} s") from error
 
 
 def get_catalog_fetch_time(catalog: Catalog) -> datetime:

@@ -4,12 +4,19 @@ import asyncio
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from email.utils import format_datetime, parsedate_to_datetime
+from enum import Enum, auto
 
 import httpx
 from tenacity import AsyncRetrying, retry_if_exception, stop_after_attempt, wait_exponential
 
 from eurogauge.config import Settings
-from eurogauge.errors import NoDataError, RejectedRequestError, ResponseTooLargeError, UnavailableError
+from eurogauge.errors import (
+    NoDataError,
+    RejectedRequestError,
+    ResponseTooLargeError,
+    UnavailableError,
+    UpstreamTimeoutError,
+)
 from eurogauge.keys import KeyPattern
 
 DATA_MEDIA_TYPE = "application/vnd.sdmx.data+json;version=1.0.0-wd"
@@ -20,6 +27,21 @@ MAX_ATTEMPTS = 3
 MAX_HISTORY_BYTES = 32_000_000
 
 
+class RequestKind(Enum):
+    HISTORY = auto()
+    REVALIDATION = auto()
+    METADATA = auto()
+
+
+# Each kind has its own queue, so a backlog of one, such as a basket's revalidations, does not hold up the
+# others. Only first fetches of histories can take every connection.
+MAX_CONCURRENT_REQUESTS_BY_KIND = {
+    RequestKind.HISTORY: MAX_CONCURRENT_REQUESTS,
+    RequestKind.REVALIDATION: 3,
+    RequestKind.METADATA: 3,
+}
+
+
 @dataclass(frozen=True)
 class EcbResponse:
     body: bytes
@@ -27,9 +49,9 @@ class EcbResponse:
     is_modified: bool = True
 
 
-def build_data_path(flow_ref: str, pattern: KeyPattern | None) -> str:
+def build_data_path(flow_ref: str, pattern: KeyPattern) -> str:
     # An all-wildcard key is omitted: with three dimensions it is "..", which URL normalisation removes.
-    if pattern is None or not any(pattern.segments):
+    if not any(pattern.segments):
         return f"/data/{flow_ref}"
     return f"/data/{flow_ref}/{pattern.dimension_key}"
 
@@ -69,6 +91,16 @@ def parse_last_modified(response: httpx.Response) -> datetime | None:
         return None
 
 
+def convert_error(error: httpx.HTTPError | TimeoutError, path: str) -> UnavailableError:
+    if isinstance(error, TimeoutError):
+        return UpstreamTimeoutError(f"the request for {path} timed out")
+    if isinstance(error, httpx.HTTPStatusError):
+        status = error.response.status_code
+        error_type = UpstreamTimeoutError if status == httpx.codes.GATEWAY_TIMEOUT else UnavailableError
+        return error_type(f"the ECB answered {path} with {status}")
+    return UnavailableError(f"the request for {path} failed with {type(error).__name__}")
+
+
 class EcbClient:
     """Each request raises NoDataError, RejectedRequestError, ResponseTooLargeError or UnavailableError."""
 
@@ -76,32 +108,52 @@ class EcbClient:
         self._http_client = http_client
         self._settings = settings
         self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+        self._semaphore_by_kind = {
+            kind: asyncio.Semaphore(limit) for kind, limit in MAX_CONCURRENT_REQUESTS_BY_KIND.items()
+        }
         self._pending_count = 0
 
-    async def fetch_history(self, pattern: KeyPattern, modified_since: datetime | None) -> EcbResponse:
-        headers = {"Accept": DATA_MEDIA_TYPE}
-        if modified_since:
-            headers["If-Modified-Since"] = format_datetime(modified_since.astimezone(UTC), usegmt=True)
-        path = build_data_path(pattern.dataset_id, pattern)
-        return await self._fetch_response(path, {"format": "jsondata"}, headers, MAX_HISTORY_BYTES)
+    async def fetch_history(self, pattern: KeyPattern) -> EcbResponse:
+        request = self._build_data_request(pattern.dataset_id, pattern)
+        return await self._fetch_response(request, RequestKind.HISTORY, MAX_HISTORY_BYTES)
 
-    async def fetch_listing(self, flow_ref: str, pattern: KeyPattern | None, max_bytes: int) -> bytes:
-        """Fetch keys and series attributes. `flow_ref` is `EXR` or, with an agency, `ECB.DISS,EXR_PUB`."""
-        path = build_data_path(flow_ref, pattern)
-        parameters = {"format": "jsondata", "detail": "nodata"}
-        response = await self._fetch_response(path, parameters, {"Accept": DATA_MEDIA_TYPE}, max_bytes)
-        return response.body
+    async def revalidate_history(self, pattern: KeyPattern, modified_since: datetime | None) -> EcbResponse:
+        """Fetch a stored history again. Without `modified_since` the request is unconditional."""
+        request = self._build_data_request(pattern.dataset_id, pattern)
+        if modified_since:
+            request.headers["If-Modified-Since"] = format_datetime(
+                modified_since.astimezone(UTC), usegmt=True
+            )
+        return await self._fetch_response(request, RequestKind.REVALIDATION, MAX_HISTORY_BYTES)
+
+    async def fetch_listing(
+        self, flow_ref: str, pattern: KeyPattern, max_bytes: int, timeout_seconds: float | None = None
+    ) -> bytes:
+        """Fetch keys and series attributes. `flow_ref` is `EXR` or, with an agency, `ECB.DISS,EXR_PUB`.
+
+        `timeout_seconds` covers the time in the queue and every attempt.
+        """
+        request = self._build_data_request(flow_ref, pattern, detail="nodata")
+        return (await self._fetch_response(request, RequestKind.METADATA, max_bytes, timeout_seconds)).body
 
     async def fetch_structure(self, path: str, parameters: dict[str, str], max_bytes: int) -> bytes:
-        response = await self._fetch_response(path, parameters, {"Accept": STRUCTURE_MEDIA_TYPE}, max_bytes)
-        return response.body
+        headers = {"Accept": STRUCTURE_MEDIA_TYPE}
+        request = self._http_client.build_request("GET", path, params=parameters, headers=headers)
+        return (await self._fetch_response(request, RequestKind.METADATA, max_bytes)).body
+
+    def _build_data_request(self, flow_ref: str, pattern: KeyPattern, **parameters: str) -> httpx.Request:
+        return self._http_client.build_request(
+            "GET",
+            build_data_path(flow_ref, pattern),
+            params={"format": "jsondata", **parameters},
+            headers={"Accept": DATA_MEDIA_TYPE},
+        )
 
     async def _fetch_response(
-        self, path: str, parameters: dict[str, str], headers: dict[str, str], max_bytes: int
+        self, request: httpx.Request, kind: RequestKind, max_bytes: int, timeout_seconds: float | None = None
     ) -> EcbResponse:
         if self._pending_count >= self._settings.ecb_max_pending_requests:
             raise UnavailableError(f"{self._pending_count} requests to the ECB are already pending")
-        request = self._http_client.build_request("GET", path, params=parameters, headers=headers)
         retrying = AsyncRetrying(
             retry=retry_if_exception(is_transient_error),
             stop=stop_after_attempt(MAX_ATTEMPTS),
@@ -110,17 +162,20 @@ class EcbClient:
         )
         self._pending_count += 1
         try:
-            return await retrying(self._send_request, request, max_bytes)
-        except httpx.HTTPStatusError as error:
-            raise UnavailableError(f"the ECB answered {path} with {error.response.status_code}") from error
-        except (httpx.RequestError, TimeoutError) as error:
-            raise UnavailableError(f"the request for {path} failed with {type(error).__name__}") from error
+            async with asyncio.timeout(timeout_seconds):
+                return await retrying(self._send_request, request, kind, max_bytes)
+        except (httpx.HTTPError, TimeoutError) as error:
+            raise convert_error(error, request.url.path) from error
         finally:
             self._pending_count -= 1
 
-    async def _send_request(self, request: httpx.Request, max_bytes: int) -> EcbResponse:
+    async def _send_request(self, request: httpx.Request, kind: RequestKind, max_bytes: int) -> EcbResponse:
         # The timeout covers the whole exchange. Those of httpx restart with every chunk.
-        async with self._semaphore, asyncio.timeout(self._settings.ecb_timeout_seconds):
+        async with (
+            self._semaphore_by_kind[kind],
+            self._semaphore,
+            asyncio.timeout(self._settings.ecb_timeout_seconds),
+        ):
             response = await self._http_client.send(request, stream=True)
             try:
                 if response.status_code == httpx.codes.NOT_MODIFIED:

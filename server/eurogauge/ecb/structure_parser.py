@@ -38,7 +38,8 @@ def read_message(body: bytes) -> Iterator[Message]:
     """Raise UnavailableError if `body` is malformed, or lacks an artefact that the caller looks up."""
     try:
         yield read_sdmx(BytesIO(body), validate=False)
-    except (PysdmxError, ExpatError, KeyError) as error:
+    # pysdmx raises AttributeError or TypeError for an element that is unexpectedly empty.
+    except (PysdmxError, ExpatError, AttributeError, KeyError, TypeError) as error:
         raise UnavailableError("the ECB sent a malformed structure message") from error
 
 

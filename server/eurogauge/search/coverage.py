@@ -1,11 +1,10 @@
 """Loads what a search within one dataset needs, and reports whether the index holds all of it."""
 
-from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
 
 from eurogauge.context import AppContext
-from eurogauge.errors import UnavailableError
+from eurogauge.errors import EurogaugeError, ResponseTooLargeError, UpstreamTimeoutError
 from eurogauge.keys import KeyPattern
 from eurogauge.search.listings import (
     Listing,
@@ -15,6 +14,7 @@ from eurogauge.search.listings import (
     list_published_listings,
 )
 from eurogauge.search.loader import load_due_listings, read_listing_states
+from eurogauge.search.matching import MAX_SERIES_COUNT
 from eurogauge.search.patterns import replace_segment
 from eurogauge.search.schemas import SearchStatus
 from eurogauge.search.scope import DatasetScope
@@ -24,7 +24,7 @@ from eurogauge.search.scope import DatasetScope
 class Coverage:
     scope: DatasetScope
     states: dict[str, ListingState]
-    failure: UnavailableError | None = None
+    failure: EurogaugeError | None = None
 
     @property
     def required_listings(self) -> list[Listing]:
@@ -39,6 +39,8 @@ class Coverage:
             return "complete"
         if not self.scope.published_only and exceeds_size_cap(self.states.values(), self.scope.pattern):
             return "limit_exceeded"
+        if isinstance(self.failure, ResponseTooLargeError):
+            return "limit_exceeded"
         return "partial" if self.failure else "loading"
 
     def covers_pattern(self, pattern: KeyPattern) -> bool:
@@ -51,27 +53,37 @@ class Coverage:
         return self.covers_pattern(replace_segment(self.scope.pattern, position, ()))
 
 
-async def poll_required_listings(context: AppContext, coverage: Coverage, timeout_seconds: float) -> None:
+async def load_required_listings(context: AppContext, coverage: Coverage) -> None:
     # Missing listings go first, so that a refresh that fails does not hold them up.
     listings = sorted(coverage.required_listings, key=lambda listing: listing.name in coverage.states)
-    subject = f"published {coverage.scope.dataset.id}" if coverage.scope.published_only else listings[0].name
-    load = partial(load_due_listings, context, listings)
-    await context.polled_loads.poll_load(f"indexing of {subject}", load, timeout_seconds)
+    scope = coverage.scope
+    try:
+        await load_due_listings(context, listings)
+    except UpstreamTimeoutError as error:
+        if scope.published_only or scope.max_series_count <= MAX_SERIES_COUNT:
+            raise
+        # A huge listing times out before it reaches the size cap. So does any listing during an outage,
+        # which is why this result is not stored like a size cap.
+        raise ResponseTooLargeError(f"{scope.pattern} may be too large to list: {error}") from error
+
+
+async def poll_required_listings(
+    context: AppContext, coverage: Coverage, timeout_seconds: float
+) -> EurogaugeError | None:
+    scope = coverage.scope
+    subject = f"published {scope.dataset.id}" if scope.published_only else coverage.required_listings[0].name
+    load = partial(load_required_listings, context, coverage)
+    return await context.polled_loads.poll_load(f"indexing of {subject}", load, timeout_seconds)
 
 
 async def load_coverage(context: AppContext, scope: DatasetScope) -> Coverage:
     """Wait briefly for missing listings. Expired ones are used while they refresh."""
     coverage = Coverage(scope, await read_listing_states(context, scope.dataset.id))
     if coverage.status == "loading":
-        failure = None
-        try:
-            await poll_required_listings(context, coverage, context.settings.listing_wait_seconds)
-        except UnavailableError as error:
-            failure = error
+        failure = await poll_required_listings(context, coverage, context.settings.listing_wait_seconds)
         return Coverage(scope, await read_listing_states(context, scope.dataset.id), failure)
     if coverage.status == "complete" and any(
         coverage.states[listing.name].is_expired for listing in coverage.required_listings
     ):
-        with suppress(UnavailableError):
-            await poll_required_listings(context, coverage, timeout_seconds=0)
+        await poll_required_listings(context, coverage, timeout_seconds=0)
     return coverage

@@ -19,6 +19,7 @@ from sqlalchemy.orm import defer
 from sqlmodel import col, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from eurogauge.database import acquire_advisory_lock
 from eurogauge.keys import KeyPattern
 from eurogauge.search.listings import EMPTY_LISTING_TTL, LISTING_RETENTION, Listing, ListingState
 from eurogauge.search.models import IndexedSeries, StoredListing
@@ -84,9 +85,9 @@ async def upsert_rows(
         await connection.execute(statement, rows[start : start + INSERT_BATCH_SIZE])
 
 
-async def lock_dataset(session: AsyncSession, dataset_id: str) -> None:
-    """Serialise the writers of one dataset until the transaction ends, since its listings share rows."""
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"index {dataset_id}"))))
+async def lock_listings(session: AsyncSession, dataset_id: str) -> None:
+    """Serialise the writers of one dataset, since its listings share rows."""
+    await acquire_advisory_lock(session, f"listings {dataset_id}")
 
 
 async def release_keys(session: AsyncSession, dataset_id: str, keys: set[str]) -> None:
@@ -106,7 +107,7 @@ async def release_keys(session: AsyncSession, dataset_id: str, keys: set[str]) -
 async def store_listing(session: AsyncSession, listing: Listing, rows: Sequence[IndexRow] | None) -> None:
     """Replace the listing's series. `rows` is None if the ECB's answer exceeded the size cap."""
     dataset_id = listing.pattern.dataset_id
-    await lock_dataset(session, dataset_id)
+    await lock_listings(session, dataset_id)
     previous = await session.get(StoredListing, listing.name)
     keys = [row["key"] for row in rows or []]
     removed_keys = set(previous.series_keys).difference(keys) if previous else set()
@@ -137,7 +138,7 @@ async def delete_unused_listings(session: AsyncSession, retained_names: Collecti
         col(StoredListing.name).not_in(retained_names),
     )
     for dataset_id in sorted(set(await session.exec(select(StoredListing.dataset_id).where(*is_unused)))):
-        await lock_dataset(session, dataset_id)
+        await lock_listings(session, dataset_id)
         statement = delete(StoredListing).where(col(StoredListing.dataset_id) == dataset_id, *is_unused)
         key_lists = (await session.exec(statement.returning(col(StoredListing.series_keys)))).scalars()
         await release_keys(session, dataset_id, set().union(*key_lists))

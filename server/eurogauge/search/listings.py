@@ -70,6 +70,8 @@ def find_covering_listing(states: Iterable[ListingState], pattern: KeyPattern) -
         for state in states
         if not state.is_too_large
         and not state.listing.subset_id
+        # An empty listing may be the result of an outage.
+        and (state.series_count or not state.is_expired)
         and contains_pattern(state.listing.pattern, pattern)
     ]
     return max(candidates, key=lambda state: state.fetched_at).listing if candidates else None

@@ -9,6 +9,7 @@ from eurogauge.ecb.structure_requests import build_subset_ref
 from eurogauge.errors import NoDataError, RejectedRequestError, ResponseTooLargeError, UnavailableError
 from eurogauge.search.index import select_listing_states, store_listing
 from eurogauge.search.listings import Listing, ListingState
+from eurogauge.search.matching import match_segments, select_first_keys
 from eurogauge.search.rows import IndexRow, parse_index_rows
 from eurogauge.workers import run_parser
 
@@ -40,8 +41,11 @@ async def fetch_rows(context: AppContext, listing: Listing) -> list[IndexRow] | 
     dataset_id = listing.pattern.dataset_id
     reference = build_subset_ref(listing.subset_id) if listing.subset_id else dataset_id
     max_count = MAX_PUBLISHED_SERIES_COUNT if listing.is_published else context.settings.listing_max_series
+    timeout_seconds = None if listing.is_published else context.settings.listing_timeout_seconds
     try:
-        body = await context.ecb.fetch_listing(reference, listing.pattern, max_count * BYTES_PER_SERIES)
+        body = await context.ecb.fetch_listing(
+            reference, listing.pattern, max_count * BYTES_PER_SERIES, timeout_seconds
+        )
         return await run_parser(
             parse_index_rows, body, dataset_id, max_count, max_inline_bytes=MAX_INLINE_LISTING_BYTES
         )
@@ -54,9 +58,17 @@ async def fetch_rows(context: AppContext, listing: Listing) -> list[IndexRow] | 
         raise UnavailableError(f"the ECB could not list {listing.name}: {error}") from error
 
 
+async def has_indexed_series(context: AppContext, listing: Listing) -> bool:
+    if listing.subset_id:
+        state = await read_listing_state(context, listing)
+        return state is not None and state.series_count > 0
+    async with context.create_session() as session:
+        return bool(await select_first_keys(session, match_segments(listing.pattern), max_count=1))
+
+
 async def load_listing(context: AppContext, listing: Listing) -> None:
     rows = await fetch_rows(context, listing)
-    if rows == [] and (state := await read_listing_state(context, listing)) and state.series_count:
+    if rows == [] and await has_indexed_series(context, listing):
         raise UnavailableError(f"the ECB listed no series for {listing.name}; the stored ones are kept")
     async with context.create_session.begin() as session:
         await store_listing(session, listing, rows)

@@ -1,5 +1,6 @@
 """Combines the filters of a search within one dataset into the key pattern that the ECB must list."""
 
+import math
 from dataclasses import dataclass
 
 from eurogauge.datasets.models import StoredDataset
@@ -21,6 +22,12 @@ class DatasetScope:
     dimensions: list[DimensionWithCodes]
     pattern: KeyPattern
     published_only: bool
+
+    @property
+    def max_series_count(self) -> int:
+        """The number of code combinations that `pattern` allows."""
+        pairs = zip(self.pattern.segments, self.dimensions, strict=True)
+        return math.prod(len(codes or dimension.codes) for codes, dimension in pairs)
 
 
 def build_scope_pattern(

@@ -10,7 +10,6 @@ from eurogauge.datasets.service import (
     get_catalog,
     get_catalog_fetch_time,
     get_structure,
-    limit_fetch_wait,
     list_dimensions,
     summarize_dataset,
 )
@@ -28,6 +27,7 @@ from eurogauge.search.scope import DatasetScope, build_scope_pattern
 from eurogauge.search.terms import split_words
 from eurogauge.search.vocabulary import complete_terms
 from eurogauge.series.schemas import SeriesRef
+from eurogauge.timeouts import limit_fetch_wait
 
 
 def expand_euro_area(filters: SearchFilters) -> SearchFilters:
@@ -83,9 +83,9 @@ def find_dataset_ids(catalog: Catalog, query: SearchQuery | None, filters: Searc
     return [summary.id for summary in matches]
 
 
-def check_load_failure(coverage: Coverage | None, rows: list[IndexedSeries]) -> None:
+def check_load_failure(coverage: Coverage, rows: list[IndexedSeries]) -> None:
     """Published series come from several listings, and one that fails does not hide the others' matches."""
-    if coverage and coverage.failure and not (coverage.scope.published_only and rows):
+    if coverage.failure and coverage.status == "partial" and not (coverage.scope.published_only and rows):
         raise coverage.failure
 
 
@@ -114,7 +114,8 @@ async def search_series(context: AppContext, text: str, filters: SearchFilters) 
         await configure_planner(session)
         select_rows = select_suggestions if status == "limit_exceeded" else select_matches
         matches = await select_rows(session, query, filters)
-        check_load_failure(coverage, matches.rows)
+        if coverage:
+            check_load_failure(coverage, matches.rows)
         if coverage and filters.key_pattern:
             facets = await select_dimension_facets(session, query, filters, coverage)
         else:

@@ -16,8 +16,9 @@ class StoredSeries(SQLModel, table=True):
     key: str = Field(sa_type=Text, primary_key=True)
     series_ref: dict[str, Any] = Field(sa_type=JSONB)
     dataset_name: str = Field(sa_type=Text)
-    observations: list[Observation] = Field(sa_type=JSONB)
-    # The part of the history that /latest reads. Slicing `observations` in SQL would decompress all of it.
+    # Text, so that /series can send it without decoding and encoding thousands of observations.
+    observations_json: str = Field(sa_type=Text)
+    # The part of the history that /latest reads.
     recent_observations: list[Observation] = Field(sa_type=JSONB)
     updated_at: datetime | None = Field(sa_column=Column(DateTime(timezone=True)))
     fetched_at: datetime = Field(sa_column=Column(DateTime(timezone=True), nullable=False))

@@ -1,18 +1,15 @@
 """Validation of the query parameters of /series and /latest."""
 
-from datetime import date
-
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from eurogauge.datasets.store import select_dimension_counts
 from eurogauge.errors import InvalidInputError
 from eurogauge.featured import FEATURED_ENTRIES
 from eurogauge.keys import KeyPattern, parse_key_pattern
-from eurogauge.periods import DateRange, parse_period
+from eurogauge.periods import UNBOUNDED_RANGE, DateRange, parse_period
 
 MAX_COMBINATION_COUNT = 300
 MAX_KEY_COUNT = 100
-UNBOUNDED_RANGE = DateRange(date.min, date.max)
 FEATURED_DIMENSION_COUNTS = {
     pattern.dataset_id: len(pattern.segments) for entry in FEATURED_ENTRIES for pattern in entry.patterns
 }

@@ -4,7 +4,10 @@ import asyncio
 from datetime import UTC, datetime, timedelta
 from functools import partial
 
+from pydantic_core import from_json, to_json
+
 from eurogauge.context import AppContext
+from eurogauge.ecb.client import EcbResponse
 from eurogauge.ecb.data_parser import ParsedSeries, parse_data_message
 from eurogauge.errors import NoDataError
 from eurogauge.keys import KeyPattern
@@ -28,14 +31,15 @@ async def load_stored_pattern(context: AppContext, pattern: KeyPattern) -> Store
 
 def build_series_row(series: ParsedSeries, stored: StoredSeries | None, fetch: StoredPattern) -> StoredSeries:
     series_ref = build_series_ref(series)
-    history = mark_revisions(series.observations, stored.observations) if stored else series.observations
+    stored_history = from_json(stored.observations_json) if stored else []
+    history = mark_revisions(series.observations, stored_history)
     # The Last-Modified of a pattern advances when any of its series changes.
-    earlier_update = stored.updated_at if stored and stored.observations == history else None
+    earlier_update = stored.updated_at if stored and stored_history == history else None
     return StoredSeries(
         key=series.key,
         series_ref=series_ref.model_dump(),
         dataset_name=series.dataset_name,
-        observations=history,
+        observations_json=to_json(history).decode(),
         recent_observations=select_recent_observations(history, series_ref, fetch.fetched_at.date()),
         updated_at=min(filter(None, [earlier_update, fetch.last_modified]), default=None),
         fetched_at=fetch.fetched_at,
@@ -43,8 +47,8 @@ def build_series_row(series: ParsedSeries, stored: StoredSeries | None, fetch: S
 
 
 async def store_histories(context: AppContext, fetch: StoredPattern, parsed: list[ParsedSeries]) -> None:
-    async with context.create_session.begin() as session:
-        await repository.lock_dataset(session, parsed[0].dataset_id)
+    async with context.history_write_semaphore, context.create_session.begin() as session:
+        await repository.lock_histories(session, parsed[0].dataset_id)
         stored = await repository.select_series(session, fetch.series_keys, include_history=True)
         # A slow response must not overwrite the response to a later request.
         newer_keys = {key for key, row in stored.items() if row.fetched_at > fetch.fetched_at}
@@ -58,8 +62,8 @@ async def store_histories(context: AppContext, fetch: StoredPattern, parsed: lis
 
 
 async def record_fetch(context: AppContext, fetch: StoredPattern, dataset_id: str) -> None:
-    async with context.create_session.begin() as session:
-        await repository.lock_dataset(session, dataset_id)
+    async with context.history_write_semaphore, context.create_session.begin() as session:
+        await repository.lock_histories(session, dataset_id)
         await repository.update_fetch_time(session, fetch.series_keys, fetch.fetched_at)
         await repository.upsert_pattern(session, fetch)
 
@@ -72,6 +76,16 @@ async def parse_histories(body: bytes, pattern: KeyPattern) -> list[ParsedSeries
     return histories
 
 
+async def request_history(
+    context: AppContext, pattern: KeyPattern, stored: StoredPattern | None
+) -> EcbResponse:
+    if stored is None:
+        return await context.ecb.fetch_history(pattern)
+    # A 304 keeps the stored unit and title. One unconditional request a day rebuilds them with current rules.
+    is_fetched_today = stored.fetched_at.astimezone(UTC).date() == datetime.now(UTC).date()
+    return await context.ecb.revalidate_history(pattern, stored.last_modified if is_fetched_today else None)
+
+
 async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
     """No database connection is held during the upstream request."""
     stored = await load_stored_pattern(context, pattern)
@@ -81,7 +95,7 @@ async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
     now = datetime.now(UTC)
     build_fetch = partial(StoredPattern, pattern=str(pattern), fetched_at=now, requested_at=now)
     try:
-        response = await context.ecb.fetch_history(pattern, stored.last_modified if stored else None)
+        response = await request_history(context, pattern, stored)
         if stored and not response.is_modified:
             fetch = build_fetch(series_keys=stored.series_keys, last_modified=stored.last_modified)
             await record_fetch(context, fetch, pattern.dataset_id)

@@ -9,6 +9,7 @@ from sqlalchemy.orm import defer
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from eurogauge.database import acquire_advisory_lock
 from eurogauge.series.models import StoredPattern, StoredSeries
 
 
@@ -22,13 +23,13 @@ async def select_series(
 ) -> dict[str, StoredSeries]:
     statement = select(StoredSeries).where(col(StoredSeries.key).in_(keys))
     if not include_history:
-        statement = statement.options(defer(StoredSeries.observations))  # type: ignore[arg-type]
+        statement = statement.options(defer(StoredSeries.observations_json))  # type: ignore[arg-type]
     return {row.key: row for row in await session.exec(statement)}
 
 
-async def lock_dataset(session: AsyncSession, dataset_id: str) -> None:
-    """Serialise writes to a dataset's series across instances. Row locks would not cover new series."""
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"stored_series:{dataset_id}"))))
+async def lock_histories(session: AsyncSession, dataset_id: str) -> None:
+    """Serialise writes to a dataset's series. Row locks would not cover new series."""
+    await acquire_advisory_lock(session, f"histories {dataset_id}")
 
 
 async def upsert_series(session: AsyncSession, rows: Sequence[StoredSeries]) -> None:

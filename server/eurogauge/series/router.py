@@ -1,11 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from eurogauge.context import ContextDependency
 from eurogauge.series.parameters import parse_date_range, parse_series_key, parse_series_keys
 from eurogauge.series.schemas import LatestResponse, SeriesResponse
-from eurogauge.series.service import load_latest, load_series
+from eurogauge.series.service import load_latest, load_series_json
 
 router = APIRouter(tags=["series"])
 
@@ -20,12 +20,13 @@ KeysQuery = Annotated[
 PeriodQuery = Annotated[str | None, Query(description="An inclusive period or date", examples=["2024-Q2"])]
 
 
-@router.get("/series")
+@router.get("/series", response_model=SeriesResponse)
 async def get_series(
     context: ContextDependency, key: KeyQuery, start: PeriodQuery = None, end: PeriodQuery = None
-) -> SeriesResponse:
+) -> Response:
     """Return each matching series with the observations whose periods overlap the range."""
-    return await load_series(context, parse_series_key(key), parse_date_range(start, end))
+    content = await load_series_json(context, parse_series_key(key), parse_date_range(start, end))
+    return Response(content, media_type="application/json")
 
 
 @router.get("/latest")

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+import msgspec
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from eurogauge.context import AppContext
@@ -10,7 +11,8 @@ from eurogauge.datasets.names import get_dataset_name
 from eurogauge.errors import NoDataError, UnavailableError
 from eurogauge.featured import is_featured
 from eurogauge.keys import KeyPattern
-from eurogauge.periods import DateRange
+from eurogauge.observations import Observation
+from eurogauge.periods import UNBOUNDED_RANGE, DateRange
 from eurogauge.search.index import select_published_keys
 from eurogauge.series import repository
 from eurogauge.series.history import slice_history, summarize_history
@@ -59,28 +61,41 @@ async def load_resolved_series(
     return [LoadedSeries(build_ref(rows[key]), rows[key]) for key in keys if key in rows]
 
 
-async def load_series(context: AppContext, pattern: KeyPattern, date_range: DateRange) -> SeriesResponse:
+def slice_history_json(history_json: str, date_range: DateRange) -> msgspec.Raw | list[Observation]:
+    """A whole history stays encoded: decoding, validating and encoding it would dominate the request."""
+    if date_range == UNBOUNDED_RANGE:
+        return msgspec.Raw(history_json)
+    return slice_history(msgspec.json.decode(history_json), date_range)
+
+
+async def load_series_json(context: AppContext, pattern: KeyPattern, date_range: DateRange) -> bytes:
+    """Return an encoded SeriesResponse."""
     [resolution] = await resolve_patterns(context, [pattern])
     if not resolution.series_keys:
         raise resolution.build_error()
+    loaded = await load_resolved_series(context, [resolution], include_history=True)
+    histories = {item.ref.key: slice_history_json(item.row.observations_json, date_range) for item in loaded}
     series = [
         Series(
-            **dict(loaded.ref),
-            dataset_name=get_dataset_name(pattern.dataset_id, loaded.row.dataset_name),
-            updated_at=loaded.row.updated_at,
-            observations=observations,
+            **dict(item.ref),
+            dataset_name=get_dataset_name(pattern.dataset_id, item.row.dataset_name),
+            updated_at=item.row.updated_at,
+            observations=[],
         )
-        for loaded in await load_resolved_series(context, [resolution], include_history=True)
-        if (observations := slice_history(loaded.row.observations, date_range))
+        for item in loaded
+        if histories[item.ref.key]
     ]
     if not series:
         raise NoDataError(f"key {resolution.pattern!r} has no observations between start and end")
-    return SeriesResponse(
+    document = SeriesResponse(
         series=series,
         is_stale=resolution.is_stale,
         source_name=context.source_name,
         fetched_at=min(item.fetched_at for item in series),
-    )
+    ).model_dump(mode="json", by_alias=True)
+    for fields in document["series"]:
+        fields["observations"] = histories[fields["key"]]
+    return msgspec.json.encode(document)
 
 
 async def load_latest(context: AppContext, patterns: list[KeyPattern]) -> LatestResponse:

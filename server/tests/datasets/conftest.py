@@ -1,1 +1,1 @@
-from tests.explorer import ecb, server  # noqa: F401 (fixtures)
+from tests.explorer import ecb  # noqa: F401 (fixture)

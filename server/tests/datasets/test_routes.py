@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.explorer import LONG_WAITS, backdate_fetches, wait_for_loads
+from tests.explorer import backdate_fetches, wait_for_loads
 
 
 async def get_json(server, route):
@@ -28,7 +28,7 @@ async def test_a_stored_catalog_and_structure_need_no_further_request(server, ec
 
 
 async def test_two_instances_can_store_the_catalog_at_once(server, start_server, ecb):
-    servers = [server, await start_server(ecb, **LONG_WAITS)]
+    servers = [server, await start_server(ecb)]
 
     responses = await asyncio.gather(*(item.client.get("/datasets/EXR") for item in servers))
 

@@ -29,7 +29,7 @@ def create_transport(*outcomes):
     [
         ("EXR", parse_key_pattern("EXR.D.GBP+USD..SP00."), "/service/data/EXR/D.GBP+USD..SP00."),
         ("EST", parse_key_pattern("EST..."), "/service/data/EST"),
-        ("ECB.DISS,EXR_PUB,1.0", None, "/service/data/ECB.DISS,EXR_PUB,1.0"),
+        ("ECB.DISS,EXR_PUB,1.0", parse_key_pattern("EXR"), "/service/data/ECB.DISS,EXR_PUB,1.0"),
     ],
 )
 async def test_builds_the_url_of_a_listing(flow_ref, pattern, expected_path):
@@ -45,7 +45,7 @@ async def test_retries_server_and_connection_errors():
         httpx.Response(503), httpx.ConnectError("refused"), httpx.Response(200, text="{}")
     )
 
-    response = await create_client(transport).fetch_history(USD, None)
+    response = await create_client(transport).fetch_history(USD)
 
     assert response.body == b"{}"
 
@@ -54,7 +54,7 @@ async def test_stops_after_three_attempts():
     transport = create_transport(*[httpx.Response(504)] * 3, httpx.Response(200, text="{}"))
 
     with pytest.raises(UnavailableError, match="with 504"):
-        await create_client(transport).fetch_history(USD, None)
+        await create_client(transport).fetch_history(USD)
 
 
 @pytest.mark.parametrize(
@@ -72,13 +72,13 @@ async def test_raises_a_typed_error_without_retrying(response, expected_error):
     transport = create_transport(response, httpx.Response(200, text="{}"))
 
     with pytest.raises(expected_error):
-        await create_client(transport).fetch_history(USD, None)
+        await create_client(transport).fetch_history(USD)
 
 
 async def test_ignores_an_invalid_last_modified_header():
     transport = create_transport(httpx.Response(200, text="{}", headers={"Last-Modified": "never"}))
 
-    assert (await create_client(transport).fetch_history(USD, None)).last_modified is None
+    assert (await create_client(transport).fetch_history(USD)).last_modified is None
 
 
 async def test_stops_an_endless_download_at_the_size_cap():
@@ -89,22 +89,26 @@ async def test_stops_an_endless_download_at_the_size_cap():
     client = create_client(create_transport(httpx.Response(200, content=generate_chunks())))
 
     with pytest.raises(ResponseTooLargeError, match="exceeds 1000 bytes"):
-        await client.fetch_listing("CSEC", None, max_bytes=1000)
+        await client.fetch_listing("CSEC", parse_key_pattern("CSEC"), max_bytes=1000)
 
 
 async def test_abandons_a_request_that_never_completes():
     ecb = StubEcb()
     ecb.may_respond.clear()
 
-    with pytest.raises(UnavailableError, match="TimeoutError"):
-        await create_client(ecb, ecb_timeout_seconds=0.01).fetch_history(USD, None)
+    with pytest.raises(UnavailableError, match="timed out"):
+        await create_client(ecb, ecb_timeout_seconds=0.01).fetch_history(USD)
 
 
 async def test_sends_at_most_four_requests_at_once():
     ecb = StubEcb()
     ecb.may_respond.clear()
     client = create_client(ecb)
-    fetches = asyncio.gather(*(client.fetch_history(USD, None) for _ in range(6)), return_exceptions=True)
+    fetches = asyncio.gather(
+        *(client.fetch_history(USD) for _ in range(3)),
+        *(client.revalidate_history(USD, None) for _ in range(3)),
+        return_exceptions=True,
+    )
     await ecb.wait_for_requests(4)
 
     concurrent_count = len(ecb.requests)
@@ -114,20 +118,43 @@ async def test_sends_at_most_four_requests_at_once():
     assert (concurrent_count, len(ecb.requests)) == (4, 6)
 
 
+@pytest.mark.parametrize(
+    "send_request",
+    [
+        lambda client: client.revalidate_history(USD, None),
+        lambda client: client.fetch_listing("EXR", USD, 1000),
+    ],
+    ids=["revalidations", "listings"],
+)
+async def test_sends_a_first_fetch_ahead_of_a_backlog(send_request):
+    ecb = StubEcb()
+    ecb.may_respond.clear()
+    client = create_client(ecb)
+    backlog = [send_request(client) for _ in range(10)]
+    first_fetch = client.fetch_history(parse_key_pattern("EXR.D.GBP.EUR.SP00.A"))
+    fetches = asyncio.gather(*backlog, first_fetch, return_exceptions=True)
+
+    await ecb.wait_for_requests(4)
+    ecb.may_respond.set()
+    await fetches
+
+    assert ecb.requests[3].url.path == "/service/data/EXR/D.GBP.EUR.SP00.A"
+
+
 async def test_refuses_requests_while_the_queue_is_full():
     ecb = StubEcb()
     ecb.histories = {str(USD): {"2024-05-31": 1}}
     ecb.may_respond.clear()
     client = create_client(ecb, ecb_max_pending_requests=5)
-    fetches = asyncio.gather(*(client.fetch_history(USD, None) for _ in range(5)))
+    fetches = asyncio.gather(*(client.fetch_history(USD) for _ in range(5)))
     await ecb.wait_for_requests(4)
 
     with pytest.raises(UnavailableError, match="5 requests to the ECB are already pending"):
-        await client.fetch_history(USD, None)
+        await client.fetch_history(USD)
     ecb.may_respond.set()
     await fetches
 
-    assert (await client.fetch_history(USD, None)).is_modified
+    assert (await client.fetch_history(USD)).is_modified
 
 
 async def test_pacer_waits_for_its_interval_after_a_failed_request(monkeypatch):

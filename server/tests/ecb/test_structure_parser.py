@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from eurogauge.ecb.structure_parser import ParsedDataset, parse_datasets, parse_dimensions
@@ -138,6 +140,15 @@ def test_ignores_the_constraint_of_another_dataflow():
 def test_rejects_a_malformed_dataflow_list(body):
     with pytest.raises(UnavailableError):
         parse_datasets(body)
+
+
+def test_rejects_a_message_with_an_empty_element():
+    body = re.sub(
+        rb"(?s)<str:DimensionList.*</str:DimensionList>", b"<str:DimensionList/>", build_structure()
+    )
+
+    with pytest.raises(UnavailableError):
+        parse_dimensions(body, "IRS")
 
 
 def test_rejects_a_message_without_the_data_structure():

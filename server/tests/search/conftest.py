@@ -10,7 +10,7 @@ from eurogauge.search.indexing_job import refresh_index
 from eurogauge.search.listings import Listing
 from eurogauge.search.loader import load_listing
 from tests.conftest import TEST_SETTINGS
-from tests.explorer import LONG_WAITS, ControlledEcb, ecb, server  # noqa: F401 (fixtures)
+from tests.explorer import ControlledEcb, ecb  # noqa: F401 (fixture)
 
 
 async def build_index(database_url):
@@ -30,4 +30,4 @@ def indexed_database_url():
 @pytest.fixture
 async def indexed_server(start_server, indexed_database_url):
     """A server whose index holds the published series and all of LFSI. Tests must not change it."""
-    return await start_server(ControlledEcb(), database_url=indexed_database_url, **LONG_WAITS)
+    return await start_server(ControlledEcb(), database_url=indexed_database_url)

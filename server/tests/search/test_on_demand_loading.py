@@ -1,8 +1,9 @@
+from unittest.mock import Mock
+
 import pytest
 
 from eurogauge.search.polled_loads import MAX_PENDING_LOADS
 from tests.explorer import (
-    LONG_WAITS,
     backdate_fetches,
     find_keys,
     get_search,
@@ -12,18 +13,19 @@ from tests.explorer import (
 )
 
 ALL_FUNDS = {"keyPattern": "IVF", "scheme": "all"}
+ALL_PRICES = {"keyPattern": "HICP", "frequency": "M", "scheme": "all"}
 
 
 @pytest.fixture
 async def polled_server(start_server, ecb):
     """A server that answers without waiting for a listing."""
-    return await start_server(ecb, **LONG_WAITS | {"listing_wait_seconds": 0})
+    return await start_server(ecb, listing_wait_seconds=0)
 
 
 @pytest.fixture
 async def capped_server(start_server, ecb):
     """A server whose size cap admits the funds of one area, but not those of all."""
-    return await start_server(ecb, listing_max_series=12, **LONG_WAITS)
+    return await start_server(ecb, listing_max_series=12)
 
 
 async def summarize_search(server, **parameters):
@@ -146,7 +148,7 @@ async def test_the_size_cap_is_remembered(capped_server, server, ecb):
 
 @pytest.mark.parametrize(("max_series", "expected"), [(29, ("limit_exceeded", 0)), (30, ("complete", 30))])
 async def test_the_size_cap_also_counts_series(start_server, ecb, max_series, expected):
-    server = await start_server(ecb, listing_max_series=max_series, **LONG_WAITS)
+    server = await start_server(ecb, listing_max_series=max_series)
 
     assert await summarize_search(server, **ALL_FUNDS) == expected
 
@@ -162,6 +164,79 @@ async def test_narrowing_a_capped_dataset_lists_its_series(capped_server):
     await run_search(capped_server, **ALL_FUNDS)
 
     assert await summarize_search(capped_server, **ALL_FUNDS, area="DE") == ("complete", 5)
+
+
+async def test_a_504_for_a_wide_listing_asks_for_narrower_filters(server, ecb):
+    ecb.status_by_prefix["/data/"] = 504
+
+    assert await summarize_search(server, **ALL_PRICES) == ("limit_exceeded", 0)
+
+
+async def test_a_wide_listing_that_times_out_asks_for_narrower_filters(start_server, ecb):
+    server = await start_server(ecb, listing_timeout_seconds=0.01)
+    ecb.hold_responses("/data/")
+
+    assert await summarize_search(server, **ALL_PRICES) == ("limit_exceeded", 0)
+
+
+async def test_the_next_search_does_not_repeat_a_listing_that_timed_out(server, ecb):
+    ecb.status_by_prefix["/data/"] = 504
+    await get_search(server, **ALL_PRICES)
+    ecb.paths.clear()
+
+    await get_search(server, **ALL_PRICES, query="energy")
+
+    assert ecb.paths == []
+
+
+async def test_a_timeout_is_not_remembered_as_a_size_cap(server, ecb, monkeypatch):
+    monkeypatch.setattr("eurogauge.search.polled_loads.FAILURE_RETENTION_SECONDS", 0)
+    ecb.status_by_prefix["/data/"] = 504
+    await get_search(server, **ALL_PRICES)
+    ecb.status_by_prefix.clear()
+    ecb.substitute_paths["/data/HICP/M....."] = "/data/HICP/M.DE.N.000000.4D0.ANR"
+
+    assert await summarize_search(server, **ALL_PRICES) == ("complete", 1)
+
+
+@pytest.mark.parametrize(
+    ("key_pattern", "scheme"), [("HICP.M..N.000000.4D0.ANR", "all"), ("HICP", "published")]
+)
+async def test_a_504_that_narrower_filters_cannot_avoid_is_a_503(server, ecb, key_pattern, scheme):
+    ecb.status_by_prefix["/data/"] = 504
+
+    assert (await get_search(server, keyPattern=key_pattern, scheme=scheme)).status_code == 503
+
+
+async def test_a_404_for_a_pattern_with_indexed_series_is_a_503(server, ecb):
+    await run_search(server, keyPattern="IVF")
+    ecb.status_by_prefix["/data/"] = 404
+
+    assert (await get_search(server, **ALL_FUNDS)).status_code == 503
+
+
+async def test_an_expired_empty_listing_is_not_reported_as_complete(server, polled_server, ecb):
+    ecb.status_by_prefix["/data/"] = 404
+    await run_search(server, **ALL_FUNDS)
+    backdate_fetches(server, hours=1)
+    ecb.hold_responses("/data/")
+
+    assert await summarize_search(polled_server, **ALL_FUNDS) == ("loading", 0)
+
+
+async def test_skips_a_queued_load_that_is_no_longer_polled(polled_server, ecb, monkeypatch):
+    clock = Mock(monotonic=Mock(return_value=0))
+    monkeypatch.setattr("eurogauge.search.polled_loads.time", clock, raising=False)
+    gate = ecb.hold_responses("/data/")
+    for area in ("DE", "ES", "FR"):
+        await run_search(polled_server, **ALL_FUNDS, area=area)
+    clock.monotonic.return_value = 10
+    await run_search(polled_server, **ALL_FUNDS, area="U2")
+
+    gate.set()
+    await wait_for_loads()
+
+    assert sorted(path.split(".")[1] for path in read_data_paths(ecb)) == ["DE", "ES", "U2"]
 
 
 async def test_a_facet_offers_the_codes_that_a_narrow_listing_lacks(server):

@@ -17,11 +17,5 @@ def ecb():
 
 
 @pytest.fixture
-async def server(start_server, ecb):
-    # The waits are long enough never to elapse on a busy machine.
-    return await start_server(ecb, fetch_wait_seconds=60, revalidation_wait_seconds=60)
-
-
-@pytest.fixture
 def backdate_rows(database_url):
     return partial(backdate_stored_rows, database_url)

@@ -1,10 +1,13 @@
 import asyncio
 from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import httpx
 import pytest
 
 from eurogauge.database import POOL_SIZE
+from eurogauge.metadata.titles import SHORTER_PHRASES
+from eurogauge.series.repository import lock_histories
 from tests.data_messages import StubEcb, build_data_message
 from tests.series.helpers import (
     ABSENT_KEY,
@@ -31,6 +34,15 @@ NO_DATA_FAULTS = {
     "another series": httpx.Response(200, json=build_data_message({GBP: {"2024-05-31": 0.85}})),
 }
 ALL_FAULTS = UNAVAILABLE_FAULTS | NO_DATA_FAULTS | {"400": httpx.Response(400)}
+
+
+@pytest.fixture
+def set_clock(monkeypatch):
+    def set_time(timestamp):
+        clock = Mock(now=Mock(return_value=datetime.fromisoformat(timestamp)))
+        monkeypatch.setattr("eurogauge.series.refresh.datetime", clock)
+
+    return set_time
 
 
 def read_age_in_days(response):
@@ -63,14 +75,27 @@ async def test_serves_a_series_that_arrived_with_a_pattern_when_the_ecb_fails(se
     assert (response.json()["isStale"], read_age_in_days(response)) == (True, 2)
 
 
-async def test_confirms_an_expired_copy_with_a_conditional_request(server, ecb, backdate_rows):
+async def test_confirms_an_expired_copy_with_a_conditional_request(server, ecb, set_clock):
+    set_clock("2024-06-04T09:00Z")
     await get_series(server, USD)
-    backdate_rows(days=2)
+    set_clock("2024-06-04T10:00Z")
 
-    response = await get_series(server, USD)
+    body = (await get_series(server, USD)).json()
 
     assert ecb.requests[1].headers["If-Modified-Since"] == "Mon, 03 Jun 2024 14:00:00 GMT"
-    assert (response.json()["isStale"], read_age_in_days(response)) == (False, 0)
+    assert (body["isStale"], body["fetchedAt"]) == (False, "2024-06-04T10:00:00Z")
+
+
+async def test_applies_a_changed_title_rule_to_an_unchanged_series_the_next_day(
+    server, ecb, set_clock, monkeypatch
+):
+    ecb.attributes = {"TITLE": "United States dollar/Euro"}
+    set_clock("2024-06-04T23:00Z")
+    await get_series(server, USD)
+    monkeypatch.setitem(SHORTER_PHRASES, "United States", "US")
+    set_clock("2024-06-05T01:00Z")
+
+    assert read_only_series(await get_series(server, USD))["title"] == "US dollar/Euro"
 
 
 async def test_replaces_an_expired_copy_that_has_changed(server, ecb, backdate_rows):
@@ -189,6 +214,19 @@ async def test_holds_no_database_connection_during_a_fetch(server, ecb):
 
     response = await server.client.get("/health")
     ecb.may_respond.set()
+    await pending_request
+
+    assert response.status_code == 200
+
+
+async def test_waiting_writers_leave_database_connections_to_other_requests(server, ecb):
+    ecb.histories = {f"EXR.D.C{number}.EUR.SP00.A": {"2024-05-31": 1} for number in range(2 * POOL_SIZE)}
+    async with server.context.create_session.begin() as session:
+        await lock_histories(session, "EXR")
+        pending_request = asyncio.create_task(get_latest(server, *ecb.histories))
+        await ecb.wait_for_requests(len(ecb.histories))
+
+        response = await server.client.get("/health")
     await pending_request
 
     assert response.status_code == 200

@@ -8,9 +8,8 @@ from tests.series.helpers import get_series, read_only_series
 
 
 @pytest.fixture
-async def server(start_server):
-    transport = httpx.ASGITransport(create_fake_ecb())
-    return await start_server(transport, fetch_wait_seconds=60, listing_wait_seconds=60)
+def ecb():
+    return httpx.ASGITransport(create_fake_ecb())
 
 
 @pytest.mark.parametrize(
