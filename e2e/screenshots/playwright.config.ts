@@ -12,7 +12,7 @@ export default defineConfig({
   ...journeysConfig,
   globalSetup: "../support/setUpScreenshots.ts",
   // Reanimated skips its animations under reduced motion, so no picture shows one half done.
-  use: { ...journeysConfig.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
+  use: { ...journeysConfig.use, deviceScaleFactor: 1.5, contextOptions: { reducedMotion: "reduce" } },
   projects: VIEWPORTS.flatMap((viewport) =>
     COLOR_SCHEMES.map((colorScheme) => ({ name: `${viewport.width}-${colorScheme}`, use: { viewport, colorScheme } })),
   ),

@@ -8,7 +8,7 @@ import { captureCommand } from "../../scripts/support/processes";
 export const PREVIEW_URL = "http://localhost";
 
 // A relative API address keeps the export, and so Metro's cache, independent of the server's port.
-const API_PATH = "/api";
+export const API_PATH = "/api";
 export const API_URL_GLOB = `${PREVIEW_URL}${API_PATH}/**`;
 
 export async function exportPreview(outputDirectory: string): Promise<void> {
