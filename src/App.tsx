@@ -2,7 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AdaptersContext } from "./adapters/AdaptersContext";
 import type { Adapters } from "./adapters/types";
 import { ErrorBoundary } from "./components/ErrorBoundary";
@@ -25,7 +25,7 @@ export function App({ adapters, apiUrl }: AppProps): ReactElement | null {
       <StoreProvider apiUrl={apiUrl}>
         <ThemeProvider>
           <GestureHandlerRootView>
-            <SafeAreaProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ErrorBoundary>
                 <RootNavigator />
               </ErrorBoundary>

@@ -36,6 +36,7 @@ export function FakeDatePicker({ label, value, onChange }: DatePickerProps): Rea
       onChangeText={handleChangeText}
       onBlur={() => setTypedText(null)}
       selectTextOnFocus
+      maxFontSizeMultiplier={1.3}
       style={[styles.field, isInvalid && styles.invalidField]}
     />
   );

@@ -9,7 +9,6 @@ const GAUGE_SVG = buildLogoSvg({ tileRadius: null });
 export function BrandTile({ size }: { size: number }): ReactElement {
   return (
     <LinearGradient
-      aria-hidden
       colors={BRAND_COLORS.gradient}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}

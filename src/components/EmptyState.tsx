@@ -16,7 +16,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View aria-live="polite" collapsable={false} style={styles.container}>
       <View style={styles.topSpacer} />
       <View style={styles.iconCircle}>
         <Icon name={icon} size={34} color="accentText" />

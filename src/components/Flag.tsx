@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import type { SeriesRef } from "../modules/api/types";
 import { EURO_AREA_CODES, findEuCountry } from "../modules/series/countries";
@@ -19,7 +19,8 @@ interface FlagProps {
   size?: number;
 }
 
-export function Flag({ areaCode = "", size = 24 }: FlagProps): ReactElement {
+/** Memoised, because a flag has dozens of SVG elements and its row renders again on each read-out or slider step. */
+export const Flag = memo(function Flag({ areaCode = "", size = 24 }: FlagProps): ReactElement {
   const styles = useStyles();
   const FlagImage =
     FLAG_IMAGES[EURO_AREA_CODES.includes(areaCode) ? "EU" : (findEuCountry(areaCode)?.code ?? areaCode)];
@@ -32,7 +33,7 @@ export function Flag({ areaCode = "", size = 24 }: FlagProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   circle: {

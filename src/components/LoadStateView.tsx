@@ -85,7 +85,7 @@ export function LoadStateView({
   return (
     <View aria-busy={!origin && isLoading} style={styles.container}>
       {banner && (
-        <View aria-live="polite" style={styles.banner}>
+        <View aria-live="polite" collapsable={false} style={styles.banner}>
           <Notice {...banner} />
         </View>
       )}

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { createStylesHook } from "../theme/createStylesHook";
-import { MIN_TOUCH_SIZE, RADII, SPACING } from "../theme/metrics";
+import { RADII, SPACING } from "../theme/metrics";
+import { useLayoutClass } from "../theme/useLayoutClass";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { TextButton } from "./TextButton";
 
 export interface NoticeProps {
   message: string;
@@ -16,9 +17,10 @@ export interface NoticeProps {
 /** The dark bar of banners and toasts. */
 export function Notice({ message, detail, icon, action }: NoticeProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useLayoutClass() === "stacked";
   return (
     <View style={styles.bar}>
-      {icon && <Icon name={icon} color="noticeText" />}
+      {icon && !isStacked && <Icon name={icon} color="noticeText" />}
       <View accessible role="alert" style={styles.texts}>
         <Text color="noticeText">{message}</Text>
         {detail !== undefined && (
@@ -27,13 +29,7 @@ export function Notice({ message, detail, icon, action }: NoticeProps): ReactEle
           </Text>
         )}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color="noticeAction">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <TextButton {...action} color="noticeAction" style={isStacked && styles.stackedAction} />}
     </View>
   );
 }
@@ -42,11 +38,12 @@ const useStyles = createStylesHook((colors) => ({
   bar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.gap,
+    flexWrap: "wrap",
+    columnGap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     borderRadius: RADII.control,
     backgroundColor: colors.noticeSurface,
   },
   texts: { flex: 1, paddingVertical: 12 },
-  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: "flex-end", justifyContent: "center" },
+  stackedAction: { width: "100%", marginTop: -12 },
 }));

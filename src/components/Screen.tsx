@@ -1,7 +1,7 @@
-import { DrawerActions, useNavigation } from "@react-navigation/native";
+import { DrawerActions, useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { Platform, View } from "react-native";
-import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../theme/createStylesHook";
 import { MAX_CONTENT_WIDTH } from "../theme/metrics";
 import { IconButton } from "./IconButton";
@@ -14,31 +14,44 @@ interface ScreenProps {
   headerAction?: ReactNode;
   /** A bar that stays at the bottom, above the home indicator. */
   footer?: ReactElement | null;
+  /** For a screen with a text field: it ends above the keyboard, so that its last row stays reachable. */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, navigationButton, headerAction, footer, children }: ScreenProps): ReactElement {
-  const styles = useStyles();
+function MenuButton(): ReactElement {
   const navigation = useNavigation();
+  const openMenu = (): void => navigation.dispatch(DrawerActions.openDrawer());
+  return <IconButton icon="menu-outline" size={26} label="Open menu" onPress={openMenu} />;
+}
+
+function BackButton(): ReactElement {
+  const navigation = useNavigation();
+  const icon = Platform.OS === "android" ? "arrow-back" : "chevron-back";
+  return <IconButton icon={icon} label="Back" onPress={() => navigation.goBack()} />;
+}
+
+export function Screen({
+  title,
+  navigationButton,
+  headerAction,
+  footer,
+  avoidsKeyboard = false,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
-    <SafeAreaView edges={["top", "left", "right"]} style={styles.screen}>
+    // Android needs the padding as well as iOS: an edge-to-edge window is not resized for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard && isFocused}
+      style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <View style={[styles.column, styles.header]}>
-        {navigationButton === "menu" ? (
-          <IconButton
-            icon="menu-outline"
-            size={26}
-            label="Open menu"
-            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-          />
-        ) : (
-          <IconButton
-            icon={Platform.OS === "android" ? "arrow-back" : "chevron-back"}
-            label="Back"
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+        {navigationButton === "menu" ? <MenuButton /> : <BackButton />}
+        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
         {headerAction}
@@ -49,7 +62,7 @@ export function Screen({ title, navigationButton, headerAction, footer, children
           <View style={styles.column}>{footer}</View>
         </View>
       )}
-    </SafeAreaView>
+    </KeyboardAvoidingView>
   );
 }
 

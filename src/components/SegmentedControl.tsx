@@ -49,10 +49,12 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADII.tab, backgroundColor: colors.surfaceMuted },
-  target: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  // In a column, Yoga would grow a tall segment to the whole height that the screen offers.
+  target: { flexDirection: "row", flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   equalTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: 2,

@@ -1,17 +1,15 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useEffect, useId, useRef, type ReactElement, type ReactNode } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { createStylesHook } from "../theme/createStylesHook";
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from "../theme/metrics";
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from "../theme/metrics";
+import { useSheetModality } from "./SheetHost";
+import { SHEET_PART_PROPS } from "./sheetParts";
 import { Text } from "./Text";
+import { useBackButton } from "./useBackButton";
 
 const MAX_HEIGHT_RATIO = 0.9;
 const TALL_SNAP_POINTS = [`${MAX_HEIGHT_RATIO * 100}%`];
@@ -30,31 +28,14 @@ interface OpenSheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel="Close"
-    />
-  );
-}
-
 function OpenSheet({ onClose, title, subtitle, headerAction, isTall = false, children }: OpenSheetProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      sheetRef.current?.close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useSheetModality();
+  useBackButton(() => sheetRef.current?.close());
+  // The keyboard of a field on the screen would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const content = (
     <View
@@ -80,25 +61,17 @@ function OpenSheet({ onClose, title, subtitle, headerAction, isTall = false, chi
   );
 
   return (
-    <Animated.View
-      aria-modal
-      exiting={FadeOut.duration(150)}
-      onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
-    >
+    <Animated.View exiting={FadeOut.duration(150)} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <BottomSheet
         ref={sheetRef}
         onClose={onClose}
-        accessible={false}
+        {...SHEET_PART_PROPS}
         enablePanDownToClose
         enableDynamicSizing={!isTall}
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
         maxDynamicContentSize={MAX_HEIGHT_RATIO * (height - insets.top)}
         topInset={insets.top}
         keyboardBlurBehavior="restore"
-        backdropComponent={Backdrop}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handleIndicator}
         style={{ marginHorizontal: Math.max(width - MAX_CONTENT_WIDTH, 0) / 2 }}
       >
         {isTall ? (
@@ -113,27 +86,18 @@ function OpenSheet({ onClose, title, subtitle, headerAction, isTall = false, chi
 
 export function Sheet({ isOpen, ...props }: OpenSheetProps & { isOpen: boolean }): ReactElement | null {
   const isVisible = useIsFocused() && isOpen;
-  useEffect(() => {
-    // The keyboard of a field on the screen would cover the sheet.
-    if (isVisible) Keyboard.dismiss();
-  }, [isVisible]);
+  // The portal renders its nodes by index. Without a key, a sheet that replaces another would inherit its position.
+  const sheetId = useId();
   return isVisible ? (
     <Portal>
-      <OpenSheet {...props} />
+      <OpenSheet key={sheetId} {...props} />
     </Portal>
   ) : null;
 }
 
-const useStyles = createStylesHook((colors) => ({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: colors.surface,
-  },
-  handleIndicator: { width: 38, backgroundColor: colors.seriesMuted },
+const styles = StyleSheet.create({
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen },
   tallContent: { flex: 1 },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.gap, minHeight: MIN_TOUCH_SIZE },
   title: { flex: 1 },
-}));
+});

@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { use, type ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { ColorName } from "../theme/colors";
+import { MaxFontScaleContext } from "../theme/fontScale";
 import { useTheme } from "../theme/ThemeContext";
 import { TEXT_STYLES, type TextVariant } from "../theme/typography";
 
@@ -21,7 +22,7 @@ export function Text({ variant = "body", color = "text", style, ...props }: Text
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? Infinity, use(MaxFontScaleContext))}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 import FlashMessage, { hideMessage, showMessage, type Message } from "react-native-flash-message";
-import { useReducedMotion } from "react-native-reanimated";
+import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, SPACING } from "../theme/metrics";
 import { Notice, type NoticeProps } from "./Notice";
@@ -17,6 +17,8 @@ interface ToastMessage extends Message {
 /** Shows a notice at the bottom of the screen, replacing any earlier one. */
 export function showToast(notice: NoticeProps, durationMs: number = DEFAULT_DURATION_MS): void {
   const toastMessage = { message: notice.message, duration: durationMs, notice } satisfies ToastMessage;
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
   showMessage(toastMessage);
   AccessibilityInfo.announceForAccessibility(notice.message);
 }
@@ -31,17 +33,18 @@ function ToastContent({ message: { notice } }: { message: ToastMessage }): React
   }
 
   return (
-    <View style={[styles.toast, { marginBottom: insets.bottom + FOOTER_CLEARANCE }]}>
+    <Animated.View
+      entering={FadeInDown.duration(200)}
+      style={[styles.toast, { marginBottom: insets.bottom + FOOTER_CLEARANCE }]}
+    >
       <Notice {...notice} action={action && { label: action.label, onPress: handleActionPress }} />
-    </View>
+    </Animated.View>
   );
 }
 
 export function ToastHost(): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  return (
-    <FlashMessage position="bottom" accessible={false} animated={!isMotionReduced} MessageComponent={ToastContent} />
-  );
+  // The library's own animation completes even when it is interrupted, and then removes the toast that interrupted it.
+  return <FlashMessage position="bottom" animated={false} MessageComponent={ToastContent} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
-import { PortalProvider } from "@gorhom/portal";
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { useStorageProblemToast } from "../components/saved/useStorageNotice";
+import { SheetHost } from "../components/SheetHost";
 import { AboutScreen } from "../screens/About/AboutScreen";
 import { BasketScreen } from "../screens/Basket/BasketScreen";
 import { DatasetScreen } from "../screens/Dataset/DatasetScreen";
@@ -23,9 +24,10 @@ function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 }
 
 export function RootNavigator(): ReactElement {
+  useStorageProblemToast();
   return (
     <NavigationContainer theme={toNavigationTheme(useTheme())}>
-      <PortalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Main" component={DrawerNavigator} />
           <Stack.Screen name="Basket" component={BasketScreen} />
@@ -35,7 +37,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="InvalidLink" component={InvalidLinkScreen} />
         </Stack.Navigator>
-      </PortalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

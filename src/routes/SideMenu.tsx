@@ -34,7 +34,9 @@ export function SideMenu({ state, navigation }: DrawerContentComponentProps): Re
       <View style={styles.brand}>
         <BrandTile size={48} />
         <View style={styles.fill}>
-          <Text variant="figure">Eurogauge</Text>
+          <Text variant="figure" maxFontSizeMultiplier={1.3}>
+            Eurogauge
+          </Text>
           <Text variant="caption" color="textMuted">
             Euro area statistics
           </Text>
@@ -81,6 +83,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.card,
     minHeight: 52,
     paddingHorizontal: SPACING.card,
+    paddingVertical: 6,
     borderRadius: RADII.control,
   },
   activeItem: { backgroundColor: colors.accentSurface },

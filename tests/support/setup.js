@@ -2,6 +2,6 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => {
   const reanimatedMock = require("react-native-reanimated/mock");
-  // The bottom sheet needs both overrides. Reduced motion keeps the animation of a toast from outliving its test.
+  // The bottom sheet needs both overrides.
   return { ...reanimatedMock, makeMutable: reanimatedMock.useSharedValue, useReducedMotion: () => true };
 });

@@ -1,15 +1,15 @@
-import { addEventListener, getLinkingURL } from "expo-linking";
-
-// Delivered once: a restart after an error must not reopen the link that may have caused it.
-let launchUrl = getLinkingURL();
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 
 export function subscribeToLinks(listener: (url: string) => void): () => void {
-  const subscription = addEventListener("url", ({ url }) => listener(url));
+  function deliverUrl(url: string | null): void {
+    // A restart after an error must not reopen the link that may have caused it.
+    clearInitialURL();
+    if (url) listener(url);
+  }
+
+  const subscription = addEventListener("url", ({ url }) => deliverUrl(url));
   // The navigator accepts actions only after the effects of its first render have run.
-  const timer = setTimeout(() => {
-    if (launchUrl) listener(launchUrl);
-    launchUrl = null;
-  });
+  const timer = setTimeout(() => deliverUrl(getLinkingURL()));
   return () => {
     clearTimeout(timer);
     subscription.remove();

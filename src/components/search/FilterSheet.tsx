@@ -15,10 +15,10 @@ import { Button } from "../Button";
 import { Flag } from "../Flag";
 import { OptionRow } from "../OptionRow";
 import { Sheet } from "../Sheet";
+import { TextButton } from "../TextButton";
 import { ListNote } from "./ListNote";
 import { SearchField } from "./SearchField";
 import { SheetList } from "./SheetList";
-import { TextButton } from "./TextButton";
 
 /** A longer list gets a tall sheet with a search field. */
 const MAX_SHORT_LIST_LENGTH = 6;

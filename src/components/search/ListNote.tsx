@@ -6,7 +6,7 @@ import { Text } from "../Text";
 /** Says why a list in a sheet is empty. */
 export function ListNote({ text }: { text: string }): ReactElement {
   return (
-    <Text aria-live="polite" color="textMuted" style={styles.note}>
+    <Text accessibilityLiveRegion="polite" color="textMuted" style={styles.note}>
       {text}
     </Text>
   );

@@ -53,7 +53,7 @@ export function SearchField({
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <View style={styles.icon}>
         {isBusy ? (
-          <ActivityIndicator aria-label="Searching" color={colors.accent} />
+          <ActivityIndicator accessibilityLabel="Searching" color={colors.accent} />
         ) : (
           <Icon name="search-outline" color="textMuted" />
         )}

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/metrics";
 import { Button } from "../Button";
 import { Screen } from "../Screen";
@@ -14,7 +14,7 @@ function CompareBar({ seriesKeys, clearKeys }: CheckedSeries): ReactElement {
       <Button
         label={`${seriesKeys.length === 1 ? "Open" : "Compare"} ${seriesKeys.length} series`}
         onPress={() => openSeries(seriesKeys)}
-        style={styles.fill}
+        style={styles.openButton}
       />
     </View>
   );
@@ -25,20 +25,22 @@ interface SearchScreenProps extends Omit<ComponentProps<typeof Screen>, "footer"
   checkedSeries: CheckedSeries;
 }
 
-/** A screen with a search field at its top. It ends above the keyboard, so that its last row stays reachable. */
+/** A screen with a search field at its top. */
 export function SearchScreen({ searchField, checkedSeries, children, ...props }: SearchScreenProps): ReactElement {
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen {...props} footer={checkedSeries.seriesKeys.length > 0 ? <CompareBar {...checkedSeries} /> : null}>
-        <View style={styles.searchField}>{searchField}</View>
-        {children}
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen
+      {...props}
+      avoidsKeyboard
+      footer={checkedSeries.seriesKeys.length > 0 ? <CompareBar {...checkedSeries} /> : null}
+    >
+      <View style={styles.searchField}>{searchField}</View>
+      {children}
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  openButton: { flex: 1 },
   searchField: { paddingHorizontal: SPACING.screen },
   compareBar: {
     flexDirection: "row",

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { isUnlisted } from "../../modules/search/resultItems";
 import { MAX_RESULT_COUNT } from "../../modules/search/searchRequest";
 import type { SearchResult } from "../../store/resources/useSearch";
-import { Callout } from "./Callout";
+import { Callout } from "../Callout";
 
 interface StatusCalloutProps {
   result: SearchResult;

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useAdapters } from "../../adapters/AdaptersContext";
 import { toggleId } from "../../modules/search/filters";
 import { MAX_SELECTION_KEY_COUNT } from "../../modules/selection/selection";
-import { showSeriesLimitRefusal } from "./showRefusal";
+import { showSeriesLimitToast } from "./showSeriesLimitToast";
 
 export interface CheckedSeries {
   seriesKeys: string[];
@@ -17,7 +17,7 @@ export function useCheckedSeries(): CheckedSeries {
 
   function toggleKey(seriesKey: string): void {
     const nextKeys = toggleId(seriesKeys, seriesKey);
-    if (nextKeys.length > MAX_SELECTION_KEY_COUNT) return showSeriesLimitRefusal();
+    if (nextKeys.length > MAX_SELECTION_KEY_COUNT) return showSeriesLimitToast();
     playSelectionHaptic();
     setSeriesKeys(nextKeys);
   }

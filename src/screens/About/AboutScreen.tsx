@@ -12,6 +12,7 @@ import { SectionTitle } from "../../components/SectionTitle";
 import { Text } from "../../components/Text";
 import { useDatasetList, useSourceName } from "../../store/resources/useResources";
 import { SPACING } from "../../theme/metrics";
+import { useLayoutClass } from "../../theme/useLayoutClass";
 import { CREDITS } from "./credits";
 
 interface StatementProps {
@@ -21,9 +22,10 @@ interface StatementProps {
 }
 
 function Statement({ icon, title, children }: StatementProps): ReactElement {
+  const isStacked = useLayoutClass() === "stacked";
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} />
+      {!isStacked && <IconTile icon={icon} />}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textMuted">

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ListSkeleton } from "../../components/ListSkeleton";
 import { LoadStateView } from "../../components/LoadStateView";
 import { Screen } from "../../components/Screen";
-import { ListSkeleton } from "../../components/search/ListSkeleton";
 import { Skeleton } from "../../components/Skeleton";
 import type { StackScreenProps } from "../../routes/types";
 import { useDatasetList, useResources } from "../../store/resources/useResources";

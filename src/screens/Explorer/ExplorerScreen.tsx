@@ -1,14 +1,14 @@
 import type { DrawerScreenProps } from "@react-navigation/drawer";
 import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, type TextInput } from "react-native";
+import { ListSkeleton } from "../../components/ListSkeleton";
 import { FilterBar } from "../../components/search/FilterBar";
-import { ListSkeleton } from "../../components/search/ListSkeleton";
 import { SearchField } from "../../components/search/SearchField";
 import { SearchScreen } from "../../components/search/SearchScreen";
 import { SearchStateView } from "../../components/search/SearchStateView";
-import { TextButton } from "../../components/search/TextButton";
 import { useCheckedSeries } from "../../components/search/useCheckedSeries";
 import { useSearchForm } from "../../components/search/useSearchForm";
+import { TextButton } from "../../components/TextButton";
 import { buildCrossDatasetFilters, hasSelectedOption } from "../../modules/search/filters";
 import type { DrawerParamList } from "../../routes/types";
 import { useDatasetList } from "../../store/resources/useResources";

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { Notice } from "../../components/Notice";
 import { useStorageNotice } from "../../components/saved/useStorageNotice";
@@ -51,22 +50,15 @@ export function SavedSelectionsScreen(): ReactElement {
   );
 
   return (
-    // Android needs this as well as iOS: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen title="Saved selections" navigationButton="menu">
-        {records.length > 0 ? (
-          <SelectionList records={records} storageNotices={storageNotices} />
-        ) : (
-          <ScreenScrollView>
-            <InvalidRecordsNotice />
-            {emptyState}
-          </ScreenScrollView>
-        )}
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen title="Saved selections" navigationButton="menu" avoidsKeyboard>
+      {records.length > 0 ? (
+        <SelectionList records={records} storageNotices={storageNotices} />
+      ) : (
+        <ScreenScrollView>
+          <InvalidRecordsNotice />
+          {emptyState}
+        </ScreenScrollView>
+      )}
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Card, RowGroup } from "../../components/Card";
-import { Icon } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { NavigationRow } from "../../components/NavigationRow";
 import { Notice } from "../../components/Notice";
 import { useStorageNotice } from "../../components/saved/useStorageNotice";
 import { Screen } from "../../components/Screen";
 import { ScreenScrollView } from "../../components/ScreenScrollView";
 import { SectionTitle } from "../../components/SectionTitle";
-import { Touchable } from "../../components/Touchable";
 import { CacheRow } from "./components/CacheRow";
 import { ChoiceRow } from "./components/ChoiceRow";
-import { SettingRow } from "./components/SettingRow";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -31,13 +30,11 @@ export function SettingsScreen(): ReactElement {
           <ChoiceRow settingName="appearance" />
         </RowGroup>
         <Card>
-          <Touchable onPress={() => navigation.navigate("About")}>
-            <SettingRow
-              icon="information-circle-outline"
-              title="About and data source"
-              trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-            />
-          </Touchable>
+          <NavigationRow
+            title="About and data source"
+            leading={<IconTile icon="information-circle-outline" />}
+            onPress={() => navigation.navigate("About")}
+          />
         </Card>
       </ScreenScrollView>
     </Screen>

@@ -52,7 +52,7 @@ export function BasketRow({ item, figure, showsFlag, onOpen }: BasketRowProps): 
       {showsFlag && layoutClass === "regular" && (
         <Flag areaCode={getFlagCode({ key: item.key, area: null })} size={34} />
       )}
-      <View style={[styles.texts, layoutClass === "stacked" && styles.stackedTexts]}>
+      <View style={layoutClass === "stacked" ? styles.stackedTexts : styles.texts}>
         <Text variant="bodyStrong">{item.title}</Text>
         <RowCaption {...figure} />
       </View>
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   texts: { flex: 1 },
-  stackedTexts: { minWidth: "100%" },
+  stackedTexts: { width: "100%" },
   sparkline: { width: SPARKLINE_WIDTH, height: 28 },
   narrowSparkline: { width: 36, height: 24 },
   figures: { minWidth: 84, alignItems: "flex-end", gap: 3 },

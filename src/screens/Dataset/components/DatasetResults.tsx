@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { Callout } from "../../../components/Callout";
 import { RowGroup } from "../../../components/Card";
-import { Callout } from "../../../components/search/Callout";
-import { NavigationRow } from "../../../components/search/NavigationRow";
+import { NavigationRow } from "../../../components/NavigationRow";
 import { NoMatchState } from "../../../components/search/NoMatchState";
 import { ResultList, type ResultListProps } from "../../../components/search/ResultList";
 import { StatusCallout } from "../../../components/search/StatusCallout";

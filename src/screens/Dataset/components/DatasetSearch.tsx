@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from "react";
+import { ListSkeleton } from "../../../components/ListSkeleton";
 import { FilterBar } from "../../../components/search/FilterBar";
-import { ListSkeleton } from "../../../components/search/ListSkeleton";
 import { SearchField } from "../../../components/search/SearchField";
 import { SearchScreen } from "../../../components/search/SearchScreen";
 import { SearchStateView } from "../../../components/search/SearchStateView";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "../../../components/Icon";
-import { TextButton } from "../../../components/search/TextButton";
 import { Text } from "../../../components/Text";
+import { TextButton } from "../../../components/TextButton";
 import { Touchable } from "../../../components/Touchable";
 import { useCopyText } from "../../../components/useCopyText";
 import { MIN_TOUCH_SIZE, SPACING } from "../../../theme/metrics";
@@ -14,16 +14,13 @@ interface KeyPatternBarProps {
 
 export function KeyPatternBar({ keyPattern, onReset }: KeyPatternBarProps): ReactElement {
   const copyText = useCopyText();
-
-  function copyKeyPattern(): void {
-    // The keyboard would cover the confirmation.
-    Keyboard.dismiss();
-    copyText(keyPattern, "Key");
-  }
-
   return (
     <View style={styles.bar}>
-      <Touchable aria-label={`Copy key ${keyPattern}`} onPress={copyKeyPattern} style={styles.copyButton}>
+      <Touchable
+        aria-label={`Copy key ${keyPattern}`}
+        onPress={() => copyText(keyPattern, "Key")}
+        style={styles.copyButton}
+      >
         <Icon name="key-outline" size={15} color="textMuted" />
         <Text variant="small" color="textMuted" numberOfLines={1} ellipsizeMode="middle" style={styles.keyPattern}>
           {keyPattern}

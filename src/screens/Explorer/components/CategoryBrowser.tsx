@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { SourceNote } from "../../../components/DataOriginText";
+import { ListSkeleton } from "../../../components/ListSkeleton";
 import { LoadStateView } from "../../../components/LoadStateView";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
-import { ListSkeleton } from "../../../components/search/ListSkeleton";
 import { SectionTitle } from "../../../components/SectionTitle";
 import type { DatasetsResponse } from "../../../modules/api/types";
 import { buildCategoryTree } from "../../../modules/search/catalog";

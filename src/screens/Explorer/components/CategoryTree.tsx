@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { RowGroup } from "../../../components/Card";
 import type { IconName } from "../../../components/Icon";
 import { IconTile } from "../../../components/IconTile";
-import { NavigationRow } from "../../../components/search/NavigationRow";
+import { NavigationRow } from "../../../components/NavigationRow";
 import { useExplorerNavigation } from "../../../components/search/useExplorerNavigation";
 import { formatCount } from "../../../modules/format/count";
 import type { CategoryNode } from "../../../modules/search/catalog";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Badge } from "../../../components/Badge";
-import { NavigationRow, type NavigationRowProps } from "../../../components/search/NavigationRow";
+import { NavigationRow, type NavigationRowProps } from "../../../components/NavigationRow";
 import type { Dataset } from "../../../modules/api/types";
 import { joinParts } from "../../../modules/format/text";
 import { getSuccessorNote } from "../../../modules/search/catalog";

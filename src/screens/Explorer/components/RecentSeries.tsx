@@ -2,10 +2,10 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { RowGroup } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
-import { NavigationRow } from "../../../components/search/NavigationRow";
-import { TextButton } from "../../../components/search/TextButton";
+import { NavigationRow } from "../../../components/NavigationRow";
 import { useExplorerNavigation } from "../../../components/search/useExplorerNavigation";
 import { SectionTitle } from "../../../components/SectionTitle";
+import { TextButton } from "../../../components/TextButton";
 import { useRecentSeries } from "../../../store/user/hooks";
 
 /** More rows would push the categories off the screen. */

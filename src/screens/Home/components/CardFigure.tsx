@@ -11,6 +11,7 @@ import { describeLastMove } from "../../../modules/series/policyRate";
 import { getNotableStatusLabel } from "../../../modules/series/status";
 import { useSettings } from "../../../store/hooks";
 import type { BasketFigure } from "../../../store/resources/useBasketFigures";
+import { useLayoutClass } from "../../../theme/useLayoutClass";
 
 interface CardFigureProps {
   caption: string;
@@ -28,6 +29,7 @@ function Caption({ children }: { children: string }): ReactElement {
 
 export function CardFigure({ caption, figure: { series, failureMessage }, isHero }: CardFigureProps): ReactElement {
   const { decimalSeparator } = useSettings();
+  const isStacked = useLayoutClass() === "stacked";
   if (!series) {
     return (
       <View style={[styles.placeholder, isHero && styles.heroPlaceholder]}>
@@ -54,7 +56,10 @@ export function CardFigure({ caption, figure: { series, failureMessage }, isHero
       <Caption>{caption}</Caption>
       <View style={styles.figureRow}>
         <Figure value={latest.value} format={series} variant={isHero ? "figureLarge" : "figure"} />
-        <Sparkline series={series} style={isHero ? styles.heroSparkline : styles.sparkline} />
+        <Sparkline
+          series={series}
+          style={[isHero ? styles.heroSparkline : styles.sparkline, isStacked && styles.belowCaption]}
+        />
       </View>
       <View style={styles.changeRow}>
         <View style={styles.period}>
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
   // Its height follows its width, so it grows in a card that fills a row.
   sparkline: { flex: 1, maxWidth: "50%", aspectRatio: 2.4, maxHeight: 56, marginTop: -26 },
   heroSparkline: { flex: 1, maxWidth: "55%", height: 64, marginTop: -16 },
+  belowCaption: { marginTop: 0 },
   changeRow: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
+import { ConfirmButtons } from "../../../components/ConfirmButtons";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { OptionRow } from "../../../components/OptionRow";
-import { ConfirmButtons } from "../../../components/saved/ConfirmButtons";
 import { describeSelection } from "../../../components/saved/describeSelection";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";

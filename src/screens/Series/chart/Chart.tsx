@@ -1,5 +1,6 @@
 import { useCallback, useLayoutEffect, useMemo, useState, type ReactElement } from "react";
-import { View, type AccessibilityActionEvent } from "react-native";
+import { View } from "react-native";
+import { AdjustableView } from "../../../components/AdjustableView";
 import { EmptyState } from "../../../components/EmptyState";
 import { NO_DATA_TITLE } from "../../../components/LoadStateView";
 import { useMeasuredSize } from "../../../components/useMeasuredSize";
@@ -12,8 +13,6 @@ import type { SelectionData } from "../../../modules/selection/selectionData";
 import { useSettings } from "../../../store/hooks";
 import { ChartPlot } from "./ChartPlot";
 import type { Legend } from "./useLegend";
-
-const STEP_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 interface ChartProps {
   data: SelectionData;
@@ -48,23 +47,15 @@ export function Chart({ data, legend, height, hasReadout, onReadoutChange }: Cha
   // A read-out belongs to the data that it was taken from, so it ends before other data is painted.
   useLayoutEffect(() => () => onReadoutChange(null), [data, onReadoutChange]);
 
-  function handleStep({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    selectDay(stepThroughTimeline(model.timeline, cursorDay, actionName === "increment" ? 1 : -1));
-  }
-
   return (
     <View onLayout={onLayout} style={{ minHeight: height }}>
       {model.timeline.length === 0 ? (
         <EmptyState icon="analytics-outline" title={NO_DATA_TITLE} message="Try another range." />
       ) : (
-        <View
-          accessible
-          // On iOS, role="slider" does not give a view the adjustable trait.
-          accessibilityRole="adjustable"
-          aria-label={summary}
-          aria-valuetext={period && describeReadout(period, coloredEntries, decimalSeparator)}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={handleStep}
+        <AdjustableView
+          label={summary}
+          valueText={period && describeReadout(period, coloredEntries, decimalSeparator)}
+          onStep={(direction) => selectDay(stepThroughTimeline(model.timeline, cursorDay, direction))}
         >
           {width > 0 && (
             <ChartPlot
@@ -76,7 +67,7 @@ export function Chart({ data, legend, height, hasReadout, onReadoutChange }: Cha
               onCursorDayChange={selectDay}
             />
           )}
-        </View>
+        </AdjustableView>
       )}
     </View>
   );

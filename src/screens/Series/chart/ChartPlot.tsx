@@ -1,5 +1,5 @@
 import { memo, useCallback, useId, useMemo, useRef, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { SvgXml } from "react-native-svg";
 import { useAdapters } from "../../../adapters/AdaptersContext";
@@ -9,14 +9,13 @@ import { layoutChart, type ChartLayout } from "../../../modules/chart/layout";
 import type { ChartModel } from "../../../modules/chart/model";
 import { renderPanels } from "../../../modules/chart/renderChart";
 import { useSettings } from "../../../store/hooks";
+import { useFontScale, CHART_MAX_FONT_SCALE } from "../../../theme/fontScale";
 import { useTheme } from "../../../theme/ThemeContext";
 import { TEXT_STYLES } from "../../../theme/typography";
 import { ChartCursor } from "./ChartCursor";
 import type { Legend } from "./useLegend";
 import { useScrubGesture } from "./useScrubGesture";
 
-/** Larger axis labels would leave too little room for the plot. */
-const MAX_FONT_SCALE = 1.4;
 /** More frequent ticks merge into a vibration. */
 const MIN_HAPTIC_INTERVAL_MS = 60;
 
@@ -62,7 +61,7 @@ export function ChartPlot({
   onCursorDayChange,
 }: ChartPlotProps): ReactElement {
   const { decimalSeparator } = useSettings();
-  const fontSize = TEXT_STYLES.axis.fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = TEXT_STYLES.axis.fontSize * Math.min(useFontScale(), CHART_MAX_FONT_SCALE);
   const layout = useMemo(
     () => layoutChart(model, { width, height, fontSize, decimalSeparator }),
     [model, width, height, fontSize, decimalSeparator],

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
-import { hideMessage } from "react-native-flash-message";
 import { GestureDetector } from "react-native-gesture-handler";
 import { enterText, pressControl, setUpApp, USD_KEY } from "../../../../tests/support/appHarness";
 import * as renderChart from "../../../modules/chart/renderChart";
@@ -190,7 +189,6 @@ describe("legend", () => {
     for (const name of [/Austria/, /Belgium/, /France/, /Germany/, /Italy/]) await pressControl("checkbox", name);
 
     expect(await screen.findByText(/Up to 6 series can be highlighted/)).toBeOnTheScreen();
-    act(() => hideMessage());
   });
 });
 

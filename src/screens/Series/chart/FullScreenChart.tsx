@@ -9,6 +9,7 @@ import type { DataOrigin } from "../../../modules/api/types";
 import { fitPanelHeight } from "../../../modules/chart/layout";
 import type { Readout } from "../../../modules/chart/readout";
 import { createStylesHook } from "../../../theme/createStylesHook";
+import { MaxFontScaleContext, CHART_MAX_FONT_SCALE } from "../../../theme/fontScale";
 import { SPACING } from "../../../theme/metrics";
 import { RangePicker } from "../range/RangePicker";
 import type { SelectionProps } from "../types";
@@ -40,36 +41,38 @@ export function FullScreenChart({
   const [chartArea, onChartAreaLayout] = useMeasuredSize();
   const [readout, setReadout] = useState<Readout | null>(null);
   const legend = useLegend(data, pickedKeys, readout);
-  const maxColumnCount = Math.floor(width / (MIN_LEGEND_COLUMN_WIDTH * Math.min(fontScale, 2)));
+  const maxColumnCount = Math.floor(width / (MIN_LEGEND_COLUMN_WIDTH * Math.min(fontScale, CHART_MAX_FONT_SCALE)));
   useLandscapeMode(onClose);
 
   return (
-    <SafeAreaView onAccessibilityEscape={onClose} style={styles.screen}>
-      <StatusBar hidden />
-      <View style={styles.header}>
-        <FullScreenHeadline data={data} legend={legend} />
-        {readout && <ClearReadoutButton period={readout.period} onPress={() => setReadout(null)} />}
-        <IconButton icon="contract-outline" size={22} label="Close full screen" onPress={onClose} />
-      </View>
-      {legend.entries.length > 1 && (
-        <CompactLegend legend={legend} columnCount={Math.min(legend.coloredEntries.length, maxColumnCount)} />
-      )}
-      <ScrollView onLayout={onChartAreaLayout} alwaysBounceVertical={false} style={styles.chartArea}>
-        <Chart
-          data={data}
-          legend={legend}
-          height={Math.max(fitPanelHeight(data.seriesList, chartArea.height), MIN_CHART_HEIGHT)}
-          hasReadout={readout !== null}
-          onReadoutChange={setReadout}
-        />
-      </ScrollView>
-      <View style={styles.footer}>
-        <View style={styles.rangePicker}>
-          <RangePicker {...selectionProps} />
+    <MaxFontScaleContext value={CHART_MAX_FONT_SCALE}>
+      <SafeAreaView onAccessibilityEscape={onClose} style={styles.screen}>
+        <StatusBar hidden />
+        <View style={styles.header}>
+          <FullScreenHeadline data={data} legend={legend} />
+          {readout && <ClearReadoutButton period={readout.period} onPress={() => setReadout(null)} />}
+          <IconButton icon="contract-outline" size={22} label="Close full screen" onPress={onClose} />
         </View>
-        <SourceNote origin={origin} />
-      </View>
-    </SafeAreaView>
+        {legend.entries.length > 1 && (
+          <CompactLegend legend={legend} columnCount={Math.min(legend.coloredEntries.length, maxColumnCount)} />
+        )}
+        <ScrollView onLayout={onChartAreaLayout} alwaysBounceVertical={false} style={styles.chartArea}>
+          <Chart
+            data={data}
+            legend={legend}
+            height={Math.max(fitPanelHeight(data.seriesList, chartArea.height), MIN_CHART_HEIGHT)}
+            hasReadout={readout !== null}
+            onReadoutChange={setReadout}
+          />
+        </ScrollView>
+        <View style={styles.footer}>
+          <View style={styles.rangePicker}>
+            <RangePicker {...selectionProps} />
+          </View>
+          <SourceNote origin={origin} />
+        </View>
+      </SafeAreaView>
+    </MaxFontScaleContext>
   );
 }
 

@@ -25,7 +25,7 @@ export function FullScreenHeadline({ data, legend: { entries, period } }: FullSc
 
   return (
     <View accessible style={styles.headline}>
-      <Text role="heading" variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="bodyStrong" numberOfLines={1}>
         {joinParts(data.title, hasCommonArea && series.area?.name)}
       </Text>
       <View style={styles.row}>
@@ -34,7 +34,7 @@ export function FullScreenHeadline({ data, legend: { entries, period } }: FullSc
         ) : (
           <Figure value={observation?.value ?? null} format={series} variant="figure" />
         )}
-        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.details}>
+        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.details}>
           {joinParts(ownUnit === null && series.baseUnit, ...details)}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Figure } from "../../../components/Figure";
 import { Flag, getFlagCode } from "../../../components/Flag";
@@ -11,9 +11,6 @@ import { getNotableStatusLabel } from "../../../modules/series/status";
 import { SPACING } from "../../../theme/metrics";
 import { useLayoutClass } from "../../../theme/useLayoutClass";
 import { Swatch } from "./Swatch";
-
-// Every row renders again on each read-out, and a flag has dozens of SVG elements.
-const MemoizedFlag = memo(Flag);
 
 interface LegendRowProps {
   entry: LegendEntry;
@@ -32,7 +29,7 @@ export function LegendRow({ entry, color, showsFlag, onTogglePick, onRemove }: L
   const content = (
     <>
       <Swatch color={color} />
-      {showsFlag && <MemoizedFlag areaCode={getFlagCode(series)} />}
+      {showsFlag && <Flag areaCode={getFlagCode(series)} />}
       <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
         <View style={!isStacked && styles.texts}>
           <Text variant={color ? "bodyStrong" : "body"}>{series.label}</Text>

@@ -1,7 +1,7 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
-import { BackHandler } from "react-native";
 import { useAdapters } from "../../../adapters/AdaptersContext";
+import { useBackButton } from "../../../components/useBackButton";
 
 /** While the screen has the focus, locks it in landscape and makes Android's back button call `onClose`. */
 export function useLandscapeMode(onClose: () => void): void {
@@ -20,13 +20,5 @@ export function useLandscapeMode(onClose: () => void): void {
     }, [lockOrientation, navigation]),
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose, useIsFocused());
 }

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Flag, getFlagCode } from "../../../components/Flag";
 import { OptionRow } from "../../../components/OptionRow";
 import { SheetList } from "../../../components/search/SheetList";
-import { showRefusal, showSeriesLimitRefusal } from "../../../components/search/showRefusal";
+import { showSeriesLimitToast } from "../../../components/search/showSeriesLimitToast";
 import { SectionTitle } from "../../../components/SectionTitle";
+import { showToast } from "../../../components/Toast";
 import type { CompareOption, CompareSection } from "../../../modules/search/compareOptions";
 import { isOptionAdded, toggleOption, type Comparison } from "../../../modules/search/comparison";
 
@@ -38,9 +39,13 @@ export function CompareList({
 }: CompareListProps): ReactElement {
   function handleOptionPress(option: CompareOption): void {
     const outcome = toggleOption(comparison, option);
-    if ("seriesKeys" in outcome) onSeriesKeysChange(outcome.seriesKeys);
-    else if (outcome.refusal === "limit_reached") showSeriesLimitRefusal();
-    else showRefusal("This is the only series on the chart.", "Add another before you remove it.");
+    if ("seriesKeys" in outcome) return onSeriesKeysChange(outcome.seriesKeys);
+    if (outcome.refusal === "limit_reached") return showSeriesLimitToast();
+    showToast({
+      icon: "alert-circle-outline",
+      message: "This is the only series on the chart.",
+      detail: "Add another before you remove it.",
+    });
   }
 
   function renderOption(option: CompareOption): ReactElement {

@@ -53,7 +53,6 @@ it("refuses a 21st series", async () => {
 
   await pressControl("checkbox", "Euro area");
 
-  // The toast is outside the modal sheet, so queries treat it as hidden.
-  await screen.findByText("You can compare up to 20 series.", { includeHiddenElements: true });
+  await screen.findByText("You can compare up to 20 series.");
   expect(screen.getByText("Added (20)")).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from "../../../theme/metrics";
 
 export function SeriesSkeleton(): ReactElement {
   return (
-    <ScreenScrollView accessible aria-label="Loading">
+    <ScreenScrollView accessible accessibilityLabel="Loading">
       <Skeleton width={150} height={40} />
       <Skeleton width={220} height={16} />
       <Skeleton height={MIN_TOUCH_SIZE} />

@@ -9,6 +9,7 @@ import { Touchable } from "../../../components/Touchable";
 import { selectionSchema, type SelectionView } from "../../../modules/selection/selection";
 import { createStylesHook } from "../../../theme/createStylesHook";
 import { MIN_TOUCH_SIZE, RADII } from "../../../theme/metrics";
+import { useLayoutClass } from "../../../theme/useLayoutClass";
 
 interface ViewTabsProps {
   activeView: SelectionView;
@@ -19,6 +20,7 @@ interface ViewTabsProps {
 
 export function ViewTabs({ activeView, onChange, mapUnavailableReason, onOpenByCountry }: ViewTabsProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useLayoutClass() === "stacked";
   const [isReasonOpen, setIsReasonOpen] = useState(false);
 
   function handleByCountryPress(): void {
@@ -43,7 +45,7 @@ export function ViewTabs({ activeView, onChange, mapUnavailableReason, onOpenByC
             onPress={() => (isUnavailable ? setIsReasonOpen(true) : onChange(view))}
             style={[styles.tab, isActive && styles.activeTab, isUnavailable && styles.unavailableTab]}
           >
-            <Icon name={icon} size={17} color={color} />
+            {!isStacked && <Icon name={icon} size={17} color={color} />}
             <Text variant="label" color={color} maxFontSizeMultiplier={1.6}>
               {label}
             </Text>

@@ -5,10 +5,6 @@ import * as workbook from "../../../modules/export/workbook";
 
 const app = setUpApp();
 
-// An animated toast starts its timer when the animation ends, even after unmounting, and would fail a later test file.
-beforeEach(() => {
-  jest.spyOn(jest.requireMock("react-native-reanimated"), "useReducedMotion").mockReturnValue(true);
-});
 afterEach(() => jest.restoreAllMocks());
 
 async function openDollarRate(query = "range=1Y") {

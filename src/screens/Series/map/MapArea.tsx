@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useAdapters } from "../../../adapters/AdaptersContext";
 import type { Choropleth } from "../../../modules/map/choropleth";
 import { buildMapDrawing } from "../../../modules/map/drawing";
 import { DRAWING_SIZE } from "../../../modules/map/geometry";
-import { MAX_CONTENT_WIDTH, SPACING } from "../../../theme/metrics";
 import { useTheme } from "../../../theme/ThemeContext";
+import { useContentWidth } from "../../../theme/useContentWidth";
 import { MapCallout } from "./MapCallout";
 
 interface MapAreaProps {
@@ -17,7 +17,7 @@ interface MapAreaProps {
 export function MapArea({ choropleth, selectedCountryCode, onSelectCountry }: MapAreaProps): ReactElement {
   const { MapView } = useAdapters();
   const { colors } = useTheme();
-  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
+  const width = useContentWidth();
   const height = Math.ceil(DRAWING_SIZE.height * Math.max(width / DRAWING_SIZE.width, 1));
   return (
     <View>

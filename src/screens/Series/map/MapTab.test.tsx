@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { buildCountrySeries } from "../../../../dev/fixtures/series";
 import { pressControl, setUpApp } from "../../../../tests/support/appHarness";
 
 const INFLATION_QUERY = "key=HICP.M.AT+DE+U2.N.000000.4D0.ANR";
@@ -48,11 +49,11 @@ it("returns to the latest values at the slider's end", async () => {
 });
 
 it("says when the countries have had no new figures for a long time", async () => {
-  app.currentTime = new Date(2027, 11, 1).getTime();
+  app.api.setSeries(["AT", "DE", "U2"].map((areaCode) => buildCountrySeries(areaCode, { "2025-12": 2 })));
 
   await openMap();
 
-  expect(await screen.findByText("No new figures since Dec 2026")).toBeOnTheScreen();
+  expect(await screen.findByText("No new figures since Dec 2025")).toBeOnTheScreen();
 });
 
 it("keeps the range picker usable when the range is empty", async () => {

@@ -1,9 +1,11 @@
 import Slider from "@react-native-community/slider";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAdapters } from "../../../adapters/AdaptersContext";
+import { AdjustableView } from "../../../components/AdjustableView";
 import { Text } from "../../../components/Text";
 import { formatPeriod } from "../../../modules/format/date";
+import { useFontScale } from "../../../theme/fontScale";
 import { MIN_TOUCH_SIZE, SPACING } from "../../../theme/metrics";
 import { useTheme } from "../../../theme/ThemeContext";
 
@@ -20,7 +22,7 @@ interface PeriodSliderProps {
 
 export function PeriodSlider({ periods, period, isLatest, onChange }: PeriodSliderProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { playSelectionHaptic } = useAdapters();
   // Setting `value` moves the thumb. During a drag, a render that lags would pull it back from under the finger.
   const [dragStartIndex, setDragStartIndex] = useState<number | null>(null);
@@ -36,16 +38,10 @@ export function PeriodSlider({ periods, period, isLatest, onChange }: PeriodSlid
 
   // The native slider announces a percentage and skips periods, so the row stands in for it in screen readers.
   return (
-    <View
-      accessible
-      // On iOS, role="slider" does not set the trait that lets VoiceOver adjust the value.
-      accessibilityRole="adjustable"
-      aria-label="Period"
-      aria-valuetext={periodLabel}
-      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        selectIndex(periodIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
-      }
+    <AdjustableView
+      label="Period"
+      valueText={periodLabel}
+      onStep={(direction) => selectIndex(periodIndex + direction)}
       style={styles.row}
     >
       <Text variant="small" color="textMuted">
@@ -75,7 +71,7 @@ export function PeriodSlider({ periods, period, isLatest, onChange }: PeriodSlid
       >
         {isLatest ? "Latest" : periodLabel}
       </Text>
-    </View>
+    </AdjustableView>
   );
 }
 

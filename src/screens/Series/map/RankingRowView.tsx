@@ -1,11 +1,12 @@
-import { memo, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Flag } from "../../../components/Flag";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { getClassColor } from "../../../modules/map/legend";
 import type { RankingRow } from "../../../modules/map/ranking";
 import { createStylesHook } from "../../../theme/createStylesHook";
+import { useFontScale } from "../../../theme/fontScale";
 import { SPACING } from "../../../theme/metrics";
 import { useTheme } from "../../../theme/ThemeContext";
 import { useLayoutClass } from "../../../theme/useLayoutClass";
@@ -14,9 +15,6 @@ const BAR_RADIUS = 4;
 // In points. The longest name is "Euro area (21)".
 const NAME_WIDTH = 96;
 const DIGIT_WIDTH = 8.4;
-
-// A flag is an SVG tree, which no slider step changes.
-const MemoizedFlag = memo(Flag);
 
 interface RankingRowViewProps {
   row: RankingRow;
@@ -53,7 +51,7 @@ export function RankingRowView(props: RankingRowViewProps): ReactElement {
   const { row, figure, maxFigureLength, label, showsNote, isSelected, onSelect } = props;
   const styles = useStyles();
   const layoutClass = useLayoutClass();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasBar = layoutClass !== "stacked";
   const figureWidth = maxFigureLength * DIGIT_WIDTH * fontScale;
   const content = (
@@ -63,7 +61,7 @@ export function RankingRowView(props: RankingRowViewProps): ReactElement {
           {row.rank}
         </Text>
       )}
-      <MemoizedFlag areaCode={row.areaCode} size={22} />
+      <Flag areaCode={row.areaCode} size={22} />
       <View style={[styles.name, hasBar && { width: NAME_WIDTH * fontScale }]}>
         <Text variant="label">{row.name}</Text>
         {showsNote && row.note !== "" && (

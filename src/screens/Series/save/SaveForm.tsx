@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ConfirmButtons } from "../../../components/saved/ConfirmButtons";
+import { ConfirmButtons } from "../../../components/ConfirmButtons";
 import { NameField } from "../../../components/saved/NameField";
 import { useNameForm, type NameFormOptions } from "../../../components/saved/useNameForm";
 import { SheetTextInput } from "./SheetTextInput";

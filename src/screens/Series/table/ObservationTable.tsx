@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { max } from "d3-array";
 import { useMemo, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { Text } from "../../../components/Text";
 import { formatPeriod } from "../../../modules/format/date";
@@ -9,11 +9,14 @@ import { formatNumber } from "../../../modules/format/number";
 import type { DisplayedSeries } from "../../../modules/selection/selectionData";
 import type { TableRow } from "../../../modules/selection/tableRows";
 import { createStylesHook } from "../../../theme/createStylesHook";
+import { useFontScale } from "../../../theme/fontScale";
 import { MIN_TOUCH_SIZE, SPACING } from "../../../theme/metrics";
+import { useContentWidth } from "../../../theme/useContentWidth";
 import { HeaderCells, SortButton } from "./HeaderCells";
 import { ValueCells } from "./ValueCells";
 
 const PERIOD_COLUMN_WIDTHS = { A: 80, H: 84, Q: 84, M: 92, D: 112, W: 128 };
+const MAX_PERIOD_COLUMN_RATIO = 0.45;
 const MIN_VALUE_COLUMN_WIDTH = 98;
 const LONG_LABEL_COLUMN_WIDTH = 124;
 const LONG_LABEL_LENGTH = 16;
@@ -26,15 +29,22 @@ interface ObservationTableProps {
   onSortToggle: () => void;
 }
 
-/** Returns the width at which the longest number fits on one line, at the normal text size. */
-function getValueColumnWidth(seriesList: DisplayedSeries[]): number {
-  const widths = seriesList.map(({ observations, decimals, label }) => {
+/** With large text, periods and headers wrap so that a value stays in view. A number never wraps. */
+function getColumnWidths(
+  seriesList: DisplayedSeries[],
+  tableWidth: number,
+  fontScale: number,
+): { periodWidth: number; valueWidth: number } {
+  const periodWidths = seriesList.map(({ frequency }) => PERIOD_COLUMN_WIDTHS[frequency] * fontScale);
+  const periodWidth = Math.min(Math.max(...periodWidths), tableWidth * MAX_PERIOD_COLUMN_RATIO);
+  const valueWidths = seriesList.map(({ observations, decimals, label }) => {
     const magnitude = max(observations, ({ value }) => Math.abs(value ?? 0)) ?? 0;
-    const numberWidth = formatNumber(-magnitude, decimals, "dot").length * DIGIT_WIDTH + SPACING.card;
+    const numberWidth = formatNumber(-magnitude, decimals, "dot").length * DIGIT_WIDTH * fontScale + SPACING.card;
     const hasLongLabel = seriesList.length > 1 && label.length > LONG_LABEL_LENGTH;
-    return Math.max(numberWidth, hasLongLabel ? LONG_LABEL_COLUMN_WIDTH : MIN_VALUE_COLUMN_WIDTH);
+    const headerWidth = (hasLongLabel ? LONG_LABEL_COLUMN_WIDTH : MIN_VALUE_COLUMN_WIDTH) * fontScale;
+    return Math.max(numberWidth, Math.min(headerWidth, tableWidth - periodWidth));
   });
-  return Math.max(...widths);
+  return { periodWidth, valueWidth: Math.max(...valueWidths) };
 }
 
 /** Scrolls both ways, with the header row and the period column fixed. Fills its parent. */
@@ -45,9 +55,12 @@ export function ObservationTable({
   onSortToggle,
 }: ObservationTableProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const valueWidth = useMemo(() => getValueColumnWidth(seriesList), [seriesList]) * fontScale;
-  const periodWidth = Math.max(...seriesList.map(({ frequency }) => PERIOD_COLUMN_WIDTHS[frequency])) * fontScale;
+  const fontScale = useFontScale();
+  const tableWidth = useContentWidth();
+  const { periodWidth, valueWidth } = useMemo(
+    () => getColumnWidths(seriesList, tableWidth, fontScale),
+    [seriesList, tableWidth, fontScale],
+  );
   // A single series has a second column for its status.
   const minWidth = periodWidth + Math.max(seriesList.length, 2) * valueWidth;
 

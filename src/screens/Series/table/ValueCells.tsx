@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { Badge } from "../../../components/Badge";
 import { Text } from "../../../components/Text";
 import type { Observation } from "../../../modules/api/types";
+import { formatPeriod } from "../../../modules/format/date";
 import { formatNumber } from "../../../modules/format/number";
 import { joinParts } from "../../../modules/format/text";
 import type { DisplayedSeries } from "../../../modules/selection/selectionData";
@@ -13,11 +14,12 @@ import { Cell } from "./Cell";
 
 interface ValueCellProps {
   series: DisplayedSeries;
+  period: string;
   observation: Observation | null;
   showsStatus: boolean;
 }
 
-function ValueCell({ series, observation, showsStatus }: ValueCellProps): ReactElement {
+function ValueCell({ series, period, observation, showsStatus }: ValueCellProps): ReactElement {
   const { decimalSeparator } = useSettings();
   const formatValue = (value: number | null): string => formatNumber(value, series.decimals, decimalSeparator);
   const valueText = formatValue(observation?.value ?? null);
@@ -25,7 +27,7 @@ function ValueCell({ series, observation, showsStatus }: ValueCellProps): ReactE
     observation &&
     joinParts(showsStatus && getNotableStatusLabel(observation), describeRevision(observation, formatValue));
   return (
-    <Cell aria-label={joinParts(series.label, valueText, note)}>
+    <Cell aria-label={joinParts(valueText, note, series.label, formatPeriod(period))}>
       <Text variant="bodyStrong">{valueText}</Text>
       {note ? (
         <Text variant="axis" color="accentText" style={styles.note}>
@@ -56,12 +58,18 @@ interface ValueCellsProps {
   row: TableRow;
 }
 
-export function ValueCells({ seriesList, row: { observations } }: ValueCellsProps): ReactElement {
+export function ValueCells({ seriesList, row: { period, observations } }: ValueCellsProps): ReactElement {
   const isSingle = seriesList.length === 1;
   return (
     <>
       {seriesList.map((series, index) => (
-        <ValueCell key={series.key} series={series} observation={observations[index] ?? null} showsStatus={!isSingle} />
+        <ValueCell
+          key={series.key}
+          series={series}
+          period={period}
+          observation={observations[index] ?? null}
+          showsStatus={!isSingle}
+        />
       ))}
       {isSingle && observations[0] && <StatusCell observation={observations[0]} />}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../theme/metrics";
-import { Button } from "../Button";
+import { SPACING } from "../theme/metrics";
+import { Button } from "./Button";
 
 interface ConfirmButtonsProps {
   confirmLabel: string;

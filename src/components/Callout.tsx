@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { createStylesHook } from "../../theme/createStylesHook";
-import { RADII, SPACING } from "../../theme/metrics";
-import { useTheme } from "../../theme/ThemeContext";
-import { Icon, type IconName } from "../Icon";
-import { Text } from "../Text";
+import { createStylesHook } from "../theme/createStylesHook";
+import { RADII, SPACING } from "../theme/metrics";
+import { useTheme } from "../theme/ThemeContext";
+import { useLayoutClass } from "../theme/useLayoutClass";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 
 interface CalloutProps {
@@ -17,6 +18,7 @@ interface CalloutProps {
 /** A tinted card that qualifies the list below it. */
 export function Callout({ icon, title, message, action }: CalloutProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useLayoutClass() === "stacked";
   const { colors } = useTheme();
   return (
     <View style={styles.card}>
@@ -29,7 +31,7 @@ export function Callout({ icon, title, message, action }: CalloutProps): ReactEl
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption">{message}</Text>
       </View>
-      {action && <TextButton {...action} />}
+      {action && <TextButton {...action} style={isStacked && styles.stackedAction} />}
     </View>
   );
 }
@@ -38,10 +40,12 @@ const useStyles = createStylesHook((colors) => ({
   card: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 12,
+    flexWrap: "wrap",
+    columnGap: 12,
     paddingHorizontal: SPACING.card,
     borderRadius: RADII.card,
     backgroundColor: colors.accentSurface,
   },
   texts: { flex: 1, paddingVertical: 13 },
+  stackedAction: { width: "100%", marginTop: -13 },
 }));

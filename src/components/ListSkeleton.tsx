@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../theme/metrics";
-import { RowGroup } from "../Card";
-import { ScreenScrollView } from "../ScreenScrollView";
-import { SectionTitle } from "../SectionTitle";
-import { Skeleton } from "../Skeleton";
+import { SPACING } from "../theme/metrics";
+import { RowGroup } from "./Card";
+import { ScreenScrollView } from "./ScreenScrollView";
+import { SectionTitle } from "./SectionTitle";
+import { Skeleton } from "./Skeleton";
 
 const TITLE_WIDTHS = ["72%", "58%", "80%", "64%", "76%", "52%"] as const;
 

@@ -1,17 +1,19 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { MIN_TOUCH_SIZE } from "../../theme/metrics";
-import { Text } from "../Text";
-import { Touchable, type TouchableProps } from "../Touchable";
+import type { ColorName } from "../theme/colors";
+import { MIN_TOUCH_SIZE } from "../theme/metrics";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
 
 interface TextButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
+  color?: ColorName;
 }
 
-export function TextButton({ label, style, ...props }: TextButtonProps): ReactElement {
+export function TextButton({ label, color = "accentText", style, ...props }: TextButtonProps): ReactElement {
   return (
     <Touchable style={[styles.button, style]} {...props}>
-      <Text variant="label" color="accentText" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Touchable>

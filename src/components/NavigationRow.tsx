@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../theme/metrics";
-import type { TextVariant } from "../../theme/typography";
-import { useLayoutClass } from "../../theme/useLayoutClass";
-import { Icon, type IconName } from "../Icon";
-import { Text } from "../Text";
-import { Touchable, type TouchableProps } from "../Touchable";
+import { SPACING } from "../theme/metrics";
+import type { TextVariant } from "../theme/typography";
+import { useLayoutClass } from "../theme/useLayoutClass";
+import { Icon, type IconName } from "./Icon";
+import { RowLabel } from "./RowLabel";
+import { Touchable, type TouchableProps } from "./Touchable";
 
 export interface NavigationRowProps extends Omit<TouchableProps, "children"> {
   title: string;
@@ -19,7 +19,7 @@ export interface NavigationRowProps extends Omit<TouchableProps, "children"> {
 /** A row of a card that leads to a screen, a sheet or further rows. */
 export function NavigationRow({
   title,
-  titleVariant = "bodyStrong",
+  titleVariant,
   description,
   leading,
   trailing,
@@ -30,16 +30,10 @@ export function NavigationRow({
   const isStacked = useLayoutClass() === "stacked";
   return (
     <Touchable style={[styles.row, style]} {...props}>
-      {leading}
-      <View style={styles.texts}>
-        <Text variant={titleVariant}>{title}</Text>
-        {Boolean(description) && (
-          <Text variant="small" color="textMuted">
-            {description}
-          </Text>
-        )}
+      {!isStacked && leading}
+      <RowLabel title={title} titleVariant={titleVariant} description={description}>
         {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
-      </View>
+      </RowLabel>
       {!isStacked && trailing}
       <Icon name={chevron} size={18} color="textMuted" />
     </Touchable>
@@ -55,6 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: 11,
   },
-  texts: { flex: 1 },
   stackedTrailing: { alignItems: "flex-start" },
 });
