@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { getSuccessorNote } from "../../modules/search/catalog";
@@ -31,7 +31,7 @@ interface LayoutProps {
 
 export function ResultList({
   result: { requestId, response },
-  checkedSeries,
+  checkedSeries: { seriesKeys, toggleKey },
   onRefresh,
   header,
   footer,
@@ -42,6 +42,22 @@ export function ResultList({
   const items = useMemo(() => buildResultItems(response.series), [response]);
   const hasItems = items.length > 0;
 
+  // FlashList re-renders every row when this function changes, and each keystroke re-renders this component.
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<ResultItem>) => (
+      <CardSlice isFirst={index === 0} isLast={index === items.length - 1}>
+        <ResultRow
+          item={item}
+          note={marksSupersededSeries ? getSuccessorNote(item.series) : null}
+          isChecked={seriesKeys.includes(item.series.key)}
+          onOpen={() => openSeries([item.series.key])}
+          onToggle={() => toggleKey(item.series.key)}
+        />
+      </CardSlice>
+    ),
+    [items, marksSupersededSeries, seriesKeys, openSeries, toggleKey],
+  );
+
   return (
     <FlashList
       ref={useScrollReset<ResultItem>(requestId)}
@@ -50,17 +66,7 @@ export function ResultList({
       contentContainerStyle={{ paddingHorizontal: SPACING.screen, paddingBottom: insets.bottom + SPACING.screen }}
       data={items}
       keyExtractor={({ series }) => series.key}
-      renderItem={({ item, index }) => (
-        <CardSlice isFirst={index === 0} isLast={index === items.length - 1}>
-          <ResultRow
-            item={item}
-            note={marksSupersededSeries ? getSuccessorNote(item.series) : null}
-            isChecked={checkedSeries.seriesKeys.includes(item.series.key)}
-            onOpen={() => openSeries([item.series.key])}
-            onToggle={() => checkedSeries.toggleKey(item.series.key)}
-          />
-        </CardSlice>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}

@@ -14,7 +14,7 @@ interface ResultSummaryProps {
   note: string | null;
 }
 
-/** Memoised, because the list renders again on every keystroke and every tick. */
+/** Memoised, because the list renders again on every tick. */
 const ResultSummary = memo(function ResultSummary({ item, note }: ResultSummaryProps): ReactElement {
   const { series, title, description } = item;
   const isStacked = useLayoutClass() === "stacked";

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useAdapters } from "../../adapters/AdaptersContext";
 import { toggleId } from "../../modules/search/filters";
 import { MAX_SELECTION_KEY_COUNT } from "../../modules/selection/selection";
@@ -15,12 +15,15 @@ export function useCheckedSeries(): CheckedSeries {
   const { playSelectionHaptic } = useAdapters();
   const [seriesKeys, setSeriesKeys] = useState<string[]>([]);
 
-  function toggleKey(seriesKey: string): void {
-    const nextKeys = toggleId(seriesKeys, seriesKey);
-    if (nextKeys.length > MAX_SELECTION_KEY_COUNT) return showSeriesLimitToast();
-    playSelectionHaptic();
-    setSeriesKeys(nextKeys);
-  }
+  const toggleKey = useCallback(
+    (seriesKey: string) => {
+      const nextKeys = toggleId(seriesKeys, seriesKey);
+      if (nextKeys.length > MAX_SELECTION_KEY_COUNT) return showSeriesLimitToast();
+      playSelectionHaptic();
+      setSeriesKeys(nextKeys);
+    },
+    [seriesKeys, playSelectionHaptic],
+  );
 
   return { seriesKeys, toggleKey, clearKeys: () => setSeriesKeys([]) };
 }

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { Keyboard } from "react-native";
 import type { DatasetParams } from "../../routes/explorerParams";
 import type { StackParamList } from "../../routes/types";
@@ -11,16 +12,18 @@ interface ExplorerNavigation {
 export function useExplorerNavigation(): ExplorerNavigation {
   const navigation = useNavigation();
 
-  // Unlike `navigate`, `push` keeps the current screen and its filters when one dataset opens another.
-  function pushScreen<Name extends keyof StackParamList>(name: Name, params: StackParamList[Name]): void {
-    // The second press of a double tap arrives after the focus has moved on.
-    if (!navigation.isFocused()) return;
-    Keyboard.dismiss();
-    navigation.dispatch(StackActions.push(name, params));
-  }
+  return useMemo(() => {
+    // Unlike `navigate`, `push` keeps the current screen and its filters when one dataset opens another.
+    function pushScreen<Name extends keyof StackParamList>(name: Name, params: StackParamList[Name]): void {
+      // The second press of a double tap arrives after the focus has moved on.
+      if (!navigation.isFocused()) return;
+      Keyboard.dismiss();
+      navigation.dispatch(StackActions.push(name, params));
+    }
 
-  return {
-    openSeries: (seriesKeys) => pushScreen("Series", { seriesKeys }),
-    openDataset: (params) => pushScreen("Dataset", params),
-  };
+    return {
+      openSeries: (seriesKeys) => pushScreen("Series", { seriesKeys }),
+      openDataset: (params) => pushScreen("Dataset", params),
+    };
+  }, [navigation]);
 }

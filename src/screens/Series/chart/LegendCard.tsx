@@ -1,5 +1,5 @@
 import { sort } from "d3-array";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { RowGroup } from "../../../components/Card";
 import { getFlagCode } from "../../../components/Flag";
@@ -9,6 +9,7 @@ import { canPickSeries, MAX_COLORED_SERIES_COUNT, togglePick } from "../../../mo
 import type { SelectionData } from "../../../modules/selection/selectionData";
 import { SPACING } from "../../../theme/metrics";
 import { LegendRow } from "./LegendRow";
+import { LegendEntriesContext } from "./LegendRowTexts";
 import type { Legend } from "./useLegend";
 
 export interface LegendActions {
@@ -23,16 +24,18 @@ interface LegendCardProps extends LegendActions {
   legend: Legend;
 }
 
-export function LegendCard({
+type LegendRowsProps = Omit<LegendCardProps, "legend"> & Pick<Legend, "colorByKey">;
+
+const LegendRows = memo(function LegendRows({
   data,
-  legend,
+  colorByKey,
   pickedKeys,
   onPickedKeysChange,
   onRemoveSeries,
-}: LegendCardProps): ReactElement {
+}: LegendRowsProps): ReactElement {
   const canPick = canPickSeries(data);
   const showsFlags = new Set(data.seriesList.map(getFlagCode)).size > 1;
-  const entries = canPick ? sort(legend.entries, ({ series }) => series.label) : legend.entries;
+  const seriesList = canPick ? sort(data.seriesList, ({ label }) => label) : data.seriesList;
 
   function handleTogglePick(seriesKey: string): void {
     const changedKeys = togglePick(data, pickedKeys, seriesKey);
@@ -47,17 +50,25 @@ export function LegendCard({
           Tap a series to highlight it in the chart.
         </Text>
       )}
-      {entries.map((entry) => (
+      {seriesList.map((series) => (
         <LegendRow
-          key={entry.series.key}
-          entry={entry}
-          color={legend.colorByKey.get(entry.series.key)}
+          key={series.key}
+          series={series}
+          color={colorByKey.get(series.key)}
           showsFlag={showsFlags}
-          onTogglePick={canPick ? () => handleTogglePick(entry.series.key) : null}
-          onRemove={() => onRemoveSeries(entry.series.key)}
+          onTogglePick={canPick ? () => handleTogglePick(series.key) : null}
+          onRemove={() => onRemoveSeries(series.key)}
         />
       ))}
     </RowGroup>
+  );
+});
+
+export function LegendCard({ legend, ...props }: LegendCardProps): ReactElement {
+  return (
+    <LegendEntriesContext value={legend.entries}>
+      <LegendRows {...props} colorByKey={legend.colorByKey} />
+    </LegendEntriesContext>
   );
 }
 

@@ -1,19 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Figure } from "../../../components/Figure";
 import { Flag, getFlagCode } from "../../../components/Flag";
 import { IconButton } from "../../../components/IconButton";
-import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import type { LegendEntry } from "../../../modules/chart/legend";
-import { joinParts } from "../../../modules/format/text";
-import { getNotableStatusLabel } from "../../../modules/series/status";
+import type { DisplayedSeries } from "../../../modules/selection/selectionData";
 import { SPACING } from "../../../theme/metrics";
-import { useLayoutClass } from "../../../theme/useLayoutClass";
+import { LegendRowTexts } from "./LegendRowTexts";
 import { Swatch } from "./Swatch";
 
 interface LegendRowProps {
-  entry: LegendEntry;
+  series: DisplayedSeries;
   color: string | undefined;
   showsFlag: boolean;
   /** Null where every series has a colour. */
@@ -21,26 +17,12 @@ interface LegendRowProps {
   onRemove: () => void;
 }
 
-export function LegendRow({ entry, color, showsFlag, onTogglePick, onRemove }: LegendRowProps): ReactElement {
-  const isStacked = useLayoutClass() === "stacked";
-  const { series, observation, ownUnit, ownPeriod } = entry;
-  const details = joinParts(ownUnit, ownPeriod, observation && getNotableStatusLabel(observation));
-
+export function LegendRow({ series, color, showsFlag, onTogglePick, onRemove }: LegendRowProps): ReactElement {
   const content = (
     <>
       <Swatch color={color} />
       {showsFlag && <Flag areaCode={getFlagCode(series)} />}
-      <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
-        <View style={!isStacked && styles.texts}>
-          <Text variant={color ? "bodyStrong" : "body"}>{series.label}</Text>
-          {details !== "" && (
-            <Text variant="small" color="textMuted">
-              {details}
-            </Text>
-          )}
-        </View>
-        <Figure value={observation?.value ?? null} format={series} variant={color ? "bodyStrong" : "body"} />
-      </View>
+      <LegendRowTexts series={series} variant={color ? "bodyStrong" : "body"} />
     </>
   );
 
@@ -72,6 +54,4 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.card,
     paddingVertical: 7,
   },
-  texts: { flex: 1 },
-  inlineTexts: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
 });

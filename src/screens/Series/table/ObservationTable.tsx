@@ -1,8 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { max } from "d3-array";
-import { useMemo, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { Text } from "../../../components/Text";
 import { formatPeriod } from "../../../modules/format/date";
 import { formatNumber } from "../../../modules/format/number";
@@ -64,8 +65,17 @@ export function ObservationTable({
   // A single series has a second column for its status.
   const minWidth = periodWidth + Math.max(seriesList.length, 2) * valueWidth;
 
+  // FlashList virtualises only rows. Columns mount a page ahead of the furthest scroll position.
+  const [scrolledPageCount, setScrolledPageCount] = useState(0);
+  const mountedSeries = seriesList.slice(0, Math.ceil(((scrolledPageCount + 2) * tableWidth) / valueWidth));
+  const unmountedWidth = (seriesList.length - mountedSeries.length) * valueWidth;
+
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.x);
+    const pageCount = Math.ceil(contentOffset.x / tableWidth);
+    if (pageCount > scrolledPageCount) scheduleOnRN(setScrolledPageCount, pageCount);
+  });
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
   const periodCellStyle = [styles.periodCell, { width: periodWidth }, pinnedStyle];
 
@@ -93,11 +103,11 @@ export function ObservationTable({
           nestedScrollEnabled
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: row }) => (
-            <View style={styles.row}>
+            <View style={[styles.row, { paddingRight: unmountedWidth }]}>
               <Animated.View style={periodCellStyle}>
                 <Text>{formatPeriod(row.period)}</Text>
               </Animated.View>
-              <ValueCells seriesList={seriesList} row={row} />
+              <ValueCells seriesList={mountedSeries} row={row} />
             </View>
           )}
         />

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../../components/Badge";
 import { Text } from "../../../components/Text";
@@ -14,12 +14,18 @@ import { Cell } from "./Cell";
 
 interface ValueCellProps {
   series: DisplayedSeries;
-  period: string;
+  periodLabel: string;
   observation: Observation | null;
   showsStatus: boolean;
 }
 
-function ValueCell({ series, period, observation, showsStatus }: ValueCellProps): ReactElement {
+/** Memoised, so that mounting further columns does not re-render the earlier ones. */
+const ValueCell = memo(function ValueCell({
+  series,
+  periodLabel,
+  observation,
+  showsStatus,
+}: ValueCellProps): ReactElement {
   const { decimalSeparator } = useSettings();
   const formatValue = (value: number | null): string => formatNumber(value, series.decimals, decimalSeparator);
   const valueText = formatValue(observation?.value ?? null);
@@ -27,7 +33,7 @@ function ValueCell({ series, period, observation, showsStatus }: ValueCellProps)
     observation &&
     joinParts(showsStatus && getNotableStatusLabel(observation), describeRevision(observation, formatValue));
   return (
-    <Cell aria-label={joinParts(valueText, note, series.label, formatPeriod(period))}>
+    <Cell aria-label={joinParts(valueText, note, series.label, periodLabel)}>
       <Text variant="bodyStrong">{valueText}</Text>
       {note ? (
         <Text variant="axis" color="accentText" style={styles.note}>
@@ -36,7 +42,7 @@ function ValueCell({ series, period, observation, showsStatus }: ValueCellProps)
       ) : null}
     </Cell>
   );
-}
+});
 
 function StatusCell({ observation }: { observation: Observation }): ReactElement {
   const notableLabel = getNotableStatusLabel(observation);
@@ -60,13 +66,14 @@ interface ValueCellsProps {
 
 export function ValueCells({ seriesList, row: { period, observations } }: ValueCellsProps): ReactElement {
   const isSingle = seriesList.length === 1;
+  const periodLabel = formatPeriod(period);
   return (
     <>
       {seriesList.map((series, index) => (
         <ValueCell
           key={series.key}
           series={series}
-          period={period}
+          periodLabel={periodLabel}
           observation={observations[index] ?? null}
           showsStatus={!isSingle}
         />
