@@ -92,6 +92,8 @@ function buildFeatures(atlas: Atlas): Feature<MultiPolygon>[] {
 
 runScript(async () => {
   const atlas: Atlas = JSON.parse(await readFile(require.resolve("world-atlas/countries-50m.json"), "utf8"));
-  await writeFile(OUTPUT_PATH, `${JSON.stringify({ type: "FeatureCollection", features: buildFeatures(atlas) })}\n`);
+  const geoJson = JSON.stringify({ type: "FeatureCollection", features: buildFeatures(atlas) });
+  // The file holds one string, because Hermes compiles nested array literals to twice the size of their text.
+  await writeFile(OUTPUT_PATH, `${JSON.stringify(geoJson)}\n`);
   console.log(`Wrote ${OUTPUT_PATH}`);
 });

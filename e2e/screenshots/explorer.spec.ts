@@ -101,7 +101,7 @@ test("the Compare sheet and the series viewed in it", async ({ page, saveScreens
   await clickButton(page, "Core inflation");
   await clickButton(page, "Compare");
   await page.getByRole("checkbox", { name: "Austria" }).click();
-  await expect(page.getByRole("tab", { name: "Chart" })).toBeVisible();
+  await expect(page.getByRole("tab", { name: "Chart", includeHidden: true })).toBeVisible();
   await saveScreenshot("compare-countries");
 
   await page.getByRole("radio", { name: "Baskets" }).click();

@@ -1,7 +1,7 @@
 import { geoCentroid, geoCircle, geoMercator } from "d3-geo";
 import type { MultiPolygon } from "geojson";
 import { EU_BOUNDS } from "./bounds";
-import boundaries from "./generated/boundaries.json";
+import boundariesGeoJson from "./generated/boundaries.json";
 
 /** A longitude and a latitude, in degrees. */
 export type Coordinates = [longitude: number, latitude: number];
@@ -42,7 +42,7 @@ function buildMarker({ id, geometry }: Region): Region {
   return { id, geometry: { type: "MultiPolygon", coordinates: [coordinates] } };
 }
 
-export const [OTHER_LAND, ...COUNTRY_REGIONS] = boundaries.features as unknown as [Region, ...Region[]];
+export const [OTHER_LAND, ...COUNTRY_REGIONS] = JSON.parse(boundariesGeoJson).features as [Region, ...Region[]];
 
 /** Discs for the countries that are too small to see or tap. */
 export const MARKER_REGIONS = COUNTRY_REGIONS.filter(({ id }) => MARKER_COUNTRY_CODES.includes(id)).map(buildMarker);
