@@ -10,7 +10,9 @@ from eurogauge.series.schemas import SeriesArea, SeriesDimension, SeriesRef
 
 DEFAULT_DECIMALS = 2
 MAX_PERCENTAGE_DECIMALS = 3
-POLICY_RATE_PATTERN = parse_key_pattern("FM.....KR..")
+# Only levels count: the values of data type CHG are already the changes of a rate.
+POLICY_RATE_PATTERN = parse_key_pattern("FM.....KR..LEV")
+EVENT_SERIES_PATTERN = parse_key_pattern("FM.B....KR..")
 
 
 def resolve_decimals(series: ParsedSeries, is_percentage: bool) -> int:
@@ -49,8 +51,6 @@ def build_series_ref(series: ParsedSeries) -> SeriesRef:
     area = build_area(series)
     indicator = build_indicator(series, series.dimensions[area.dimension_id].label if area else None)
     unit = resolve_unit(series)
-    frequency_code = series.get_code("FREQ")
-    is_policy_rate = POLICY_RATE_PATTERN.matches_key(series.key)
     return SeriesRef(
         key=series.key,
         dataset_id=series.dataset_id,
@@ -63,11 +63,11 @@ def build_series_ref(series: ParsedSeries) -> SeriesRef:
         currency=unit.currency,
         decimals=resolve_decimals(series, unit.is_percentage),
         # The codelist also has event and minutely frequencies, to which daily is the closest.
-        frequency=FREQUENCY_BY_CODE.get(frequency_code, "D"),
+        frequency=FREQUENCY_BY_CODE.get(series.get_code("FREQ"), "D"),
         published=is_featured(series.key),
         is_percentage=unit.is_percentage,
-        is_policy_rate=is_policy_rate,
-        is_event_series=is_policy_rate and frequency_code == "B",
+        is_policy_rate=POLICY_RATE_PATTERN.matches_key(series.key),
+        is_event_series=EVENT_SERIES_PATTERN.matches_key(series.key),
         successor_dataset_id=SUCCESSOR_DATASET_IDS.get(series.dataset_id),
         dimensions=[build_dimension(*item) for item in series.dimensions.items()],
     )

@@ -30,6 +30,7 @@ def test_maps_the_ecb_frequency(code, expected_frequency):
     [
         ("FM.B.U2.EUR.4F.KR.DFR.LEV", (True, True)),
         ("FM.D.U2.EUR.4F.KR.DFR.LEV", (True, False)),
+        ("FM.B.U2.EUR.4F.KR.DFR.CHG", (False, True)),
         ("FM.B.U2.EUR.4F.BB.U2_10Y.YLD", (False, False)),
         ("FM.M.KR.KRW.4F.BB.KR_10Y.YLD", (False, False)),
     ],
