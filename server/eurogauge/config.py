@@ -26,7 +26,7 @@ class Settings(BaseSettings):
     # Below the app's 15 s timeout, so that the app receives an answer.
     request_timeout_seconds: PositiveFloat = 14
     # Leaves time to build the responses of all the requests that waited for one fetch.
-    fetch_wait_seconds: PositiveFloat = 11
+    fetch_wait_seconds: PositiveFloat = 10
     revalidation_wait_seconds: PositiveFloat = 2
 
     # A search that needs a larger or slower listing asks for narrower filters.

@@ -119,11 +119,18 @@ async def test_scheduler_starts_background_requests_without_delaying_a_user(star
     assert len(ecb.requests) == 2
 
 
-def test_migrations_are_reversible_and_match_the_models():
-    with create_temporary_database("migrations") as database_url:
-        config = build_alembic_config(database_url)
-        command.downgrade(config, "base")
-        command.upgrade(config, "head")
+def test_migrations_match_the_models(migrated_database_url):
+    # Raises if autogenerate finds a difference.
+    command.check(build_alembic_config(migrated_database_url))
 
-        # Raises if autogenerate finds a difference.
-        command.check(config)
+
+def test_reversing_every_migration_leaves_no_table():
+    with create_temporary_database("migrations") as database_url:
+        command.downgrade(build_alembic_config(database_url), "base")
+
+        with psycopg.connect(database_url) as connection:
+            tables = connection.execute(
+                "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
+            ).fetchall()
+
+    assert tables == [("alembic_version",)]

@@ -1,5 +1,7 @@
 import json
 
+import pytest
+
 from dev.database import SERVER_DIRECTORY
 from eurogauge.featured import FEATURED_ENTRIES, find_featured_entry, is_featured
 from eurogauge.metadata.areas import EU_COUNTRY_CODES
@@ -36,6 +38,6 @@ def test_no_basket_uses_the_superseded_icp_dataset():
     assert "ICP" not in {pattern.dataset_id for pattern in list_basket_patterns()}
 
 
-def test_features_daily_reference_rates_but_not_their_averages():
-    assert is_featured("EXR.D.NOK.EUR.SP00.A")
-    assert not is_featured("EXR.M.NOK.EUR.SP00.A")
+@pytest.mark.parametrize(("frequency", "expected"), [("D", True), ("M", False)])
+def test_features_only_the_daily_reference_rates(frequency, expected):
+    assert is_featured(f"EXR.{frequency}.NOK.EUR.SP00.A") is expected

@@ -13,7 +13,7 @@ from dev.fake_ecb.state import State
 
 
 def create_fake_ecb(clock: Callable[[], datetime] = lambda: datetime.now(UTC)) -> FastAPI:
-    """Returns the application. `clock` gives the UTC time up to which series are published."""
+    """Return the application. `clock` gives the UTC time up to which series are published."""
     app = FastAPI(title="Fake ECB")
     app.state.fake_ecb = State(clock)
     app.include_router(service.router)

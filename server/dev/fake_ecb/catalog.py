@@ -57,7 +57,7 @@ def load_dataflows() -> dict[str, Dataflow]:
 
 
 def filter_series(candidates: list[Series], pattern: str) -> list[Series]:
-    """Selects the series that match `pattern`, a key pattern without the dataset id."""
+    """Select the series that match `pattern`, a key pattern without the dataset id."""
     if not pattern:
         return candidates
     segments = [set(segment.split("+")) - {""} for segment in pattern.split(".")]

@@ -15,13 +15,13 @@ router = APIRouter()
 
 @router.put("/fault", status_code=204)
 def set_fault(fault: Annotated[Fault, Query()], state: StateDependency) -> None:
-    """Applies `fault` to every later SDMX request. With no parameters, clears the fault."""
+    """Apply `fault` to every later SDMX request. With no parameters, clear the fault."""
     state.fault = fault
 
 
 @router.get("/requests")
 def list_requests(state: StateDependency) -> list[str]:
-    """Returns the path and query of each SDMX request, in order of arrival."""
+    """Return the path and query of each SDMX request, in order of arrival."""
     return state.request_log
 
 
@@ -32,7 +32,7 @@ def clear_requests(state: StateDependency) -> None:
 
 @router.put("/revision", status_code=204)
 def set_revision(key: str, change: float, state: StateDependency) -> None:
-    """Adds `change` to the newest generated value of each series that matches `key`."""
+    """Add `change` to the newest generated value of each series that matches `key`."""
     dataset_id, _, pattern = key.partition(".")
     now = state.clock().replace(microsecond=0)
     for series in find_series(find_dataflow(dataset_id), pattern):

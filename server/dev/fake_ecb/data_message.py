@@ -31,7 +31,7 @@ class Code(NamedTuple):
 
 
 def register_value(indexes: dict[Value, int], value: Value) -> int:
-    """Returns the index of `value`. Indexes follow the order of first appearance."""
+    """Return the index of `value`. Indexes follow the order of first appearance."""
     return indexes.setdefault(value, len(indexes))
 
 
@@ -72,7 +72,7 @@ class DataMessage:
         self.series: dict[str, JsonObject] = {}
 
     def add_series(self, series: Series) -> JsonObject:
-        """Adds the key and attributes of `series`, and returns its entry."""
+        """Add the key and attributes of `series`, and return its entry."""
         labels = series.labels
         key = ":".join(
             str(dimension.encode_value(Code(series.codes[dimension.id], labels[dimension.id])))

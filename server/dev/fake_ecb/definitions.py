@@ -7,12 +7,12 @@ from pydantic import BaseModel, BeforeValidator, ConfigDict, model_validator
 
 
 def parse_pairs(text: str) -> dict[str, str]:
-    """Parses whitespace-separated `name=value` pairs; TOML inline tables cannot span lines."""
+    """Parse whitespace-separated `name=value` pairs; TOML inline tables cannot span lines."""
     return dict(pair.split("=") for pair in text.split())
 
 
 def parse_anchors(text: str) -> dict[str, str]:
-    """Parses pairs named by date, where a year or a month stands for its first day."""
+    """Parse pairs named by date, where a year or a month stands for its first day."""
     return {f"{period}-01-01"[:10]: value for period, value in parse_pairs(text).items()}
 
 

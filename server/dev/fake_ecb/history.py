@@ -39,7 +39,7 @@ class History:
 
 
 def generate_history(series: Series, today: date, revision: Revision | None = None) -> History:
-    """Returns the observations published by `today`. A period's value is the same on any day."""
+    """Return the observations published by `today`. A period's value is the same on any day."""
     periods = list_periods(series, today)
     observations = [
         create_observation(series, period, value, today)
@@ -55,7 +55,7 @@ def generate_history(series: Series, today: date, revision: Revision | None = No
 
 
 def get_publication_time(series: Series, today: date) -> datetime:
-    """Returns when the newest observation of `series` was published."""
+    """Return when the newest observation of `series` was published."""
     latest_period = list_periods(series, today)[-1]
     day = latest_period.end + timedelta(days=series.group.lag_days)
     return datetime.combine(day, time.min, UTC)
@@ -115,7 +115,7 @@ def select_adjustments(series: Series, adjustments: dict[str, dict[str, float]])
 
 
 def generate_noise(seed: str, periods: list[Period]) -> Iterator[float]:
-    """Yields first-order autoregressive noise with unit variance at any frequency."""
+    """Yield first-order autoregressive noise with unit variance at any frequency."""
     generator = random.Random(seed)
     noise = 0.0
     for period in periods:

@@ -24,7 +24,7 @@ class Period(NamedTuple):
 
 
 def get_period(frequency: str, day: date) -> Period:
-    """Returns the period of `frequency` that contains `day`."""
+    """Return the period of `frequency` that contains `day`."""
     if frequency in ("B", "D"):
         return Period(day.isoformat(), day, day)
     if frequency == "W":
@@ -42,7 +42,7 @@ def get_period(frequency: str, day: date) -> Period:
 
 
 def iterate_periods(frequency: str, first_day: date, last_day: date) -> Iterator[Period]:
-    """Yields the periods from the one that contains `first_day` that end by `last_day`."""
+    """Yield the periods from the one that contains `first_day` that end by `last_day`."""
     period = get_period(frequency, first_day)
     while period.end <= last_day:
         yield period

@@ -58,7 +58,7 @@ def get_data(
     detail: Literal["full", "nodata"] = "full",
     if_modified_since: Annotated[str | None, Header()] = None,
 ) -> Response:
-    """Answers `path`, which is a flow reference followed by an optional `/KEY`."""
+    """Answer `path`, which is a flow reference followed by an optional `/KEY`."""
     flow_reference, _, pattern = path.partition("/")
     dataflow = find_dataflow(flow_reference)
     matches = find_series(dataflow, pattern)
@@ -91,7 +91,7 @@ def get_modification_time(series: Series, state: State) -> datetime:
 
 
 def find_dataflow(flow_reference: str) -> Dataflow:
-    """Resolves `ID`, `AGENCY,ID` or `AGENCY,ID,VERSION`."""
+    """Resolve `ID`, `AGENCY,ID` or `AGENCY,ID,VERSION`."""
     for dataflow in load_dataflows().values():
         qualified_id = f"{dataflow.agency},{dataflow.id}"
         if flow_reference in (dataflow.id, qualified_id, f"{qualified_id},1.0", f"{qualified_id},latest"):

@@ -29,7 +29,7 @@ def build_dataflow_list(dataflows: Iterable[Dataflow], prepared_at: datetime) ->
 
 
 def build_dataflow_structure(dataflow: Dataflow, prepared_at: datetime) -> bytes:
-    """Returns the message for `references=all`."""
+    """Return the message for `references=all`."""
     dataset = dataflow.dataset
     codelists = [build_codelist(dataset, dimension_id) for dimension_id in dataset.dimension_ids]
     structures = [

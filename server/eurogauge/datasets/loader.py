@@ -7,8 +7,8 @@ from functools import partial
 from eurogauge.context import AppContext
 from eurogauge.datasets.models import StoredDataset, StoredStructure
 from eurogauge.datasets.names import get_dimension_name
+from eurogauge.datasets.repository import replace_catalog, upsert_structure
 from eurogauge.datasets.schemas import Dimension
-from eurogauge.datasets.store import replace_catalog, upsert_structure
 from eurogauge.ecb.structure_parser import ParsedDimension
 from eurogauge.ecb.structure_requests import fetch_datasets, fetch_dimensions
 from eurogauge.metadata.areas import get_area_name, is_geography_dimension

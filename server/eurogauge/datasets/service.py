@@ -14,6 +14,7 @@ from eurogauge.datasets.loader import (
 )
 from eurogauge.datasets.models import Catalog, StoredDataset, StoredStructure
 from eurogauge.datasets.names import SUCCESSOR_DATASET_IDS, get_dataset_name
+from eurogauge.datasets.repository import select_catalog, select_dimensions
 from eurogauge.datasets.schemas import (
     Dataset,
     DatasetResponse,
@@ -21,7 +22,6 @@ from eurogauge.datasets.schemas import (
     DatasetSummary,
     DimensionWithCodes,
 )
-from eurogauge.datasets.store import select_catalog, select_dimensions
 from eurogauge.errors import NoDataError
 from eurogauge.featured import FEATURED_ENTRIES
 from eurogauge.timeouts import limit_fetch_wait

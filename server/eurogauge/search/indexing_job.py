@@ -15,8 +15,8 @@ from eurogauge.datasets.loader import (
     start_catalog_load,
     start_structure_load,
 )
+from eurogauge.datasets.repository import select_structure_fetch_time
 from eurogauge.datasets.service import get_catalog_fetch_time, read_catalog
-from eurogauge.datasets.store import select_structure_fetch_time
 from eurogauge.search.index import delete_unused_listings
 from eurogauge.search.listings import list_published_listings
 from eurogauge.search.loader import is_listing_due, start_listing_load

@@ -2,7 +2,7 @@
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from eurogauge.datasets.store import select_dimension_counts
+from eurogauge.datasets.repository import select_dimension_counts
 from eurogauge.errors import InvalidInputError
 from eurogauge.featured import FEATURED_ENTRIES
 from eurogauge.keys import KeyPattern, parse_key_pattern

@@ -47,7 +47,7 @@ def build_series_row(series: ParsedSeries, stored: StoredSeries | None, fetch: S
 
 
 async def store_histories(context: AppContext, fetch: StoredPattern, parsed: list[ParsedSeries]) -> None:
-    async with context.history_write_semaphore, context.create_session.begin() as session:
+    async with context.create_session.begin() as session:
         await repository.lock_histories(session, parsed[0].dataset_id)
         stored = await repository.select_series(session, fetch.series_keys, include_history=True)
         # A slow response must not overwrite the response to a later request.
@@ -100,13 +100,17 @@ async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
             fetch = build_fetch(series_keys=stored.series_keys, last_modified=stored.last_modified)
             await record_fetch(context, fetch, pattern.dataset_id)
             return
-        parsed = await parse_histories(response.body, pattern)
+        # Parsing waits too, because a parsed history takes several times the memory of its message.
+        async with context.history_write_semaphore:
+            parsed = await parse_histories(response.body, pattern)
+            fetch = build_fetch(
+                series_keys=[item.key for item in parsed], last_modified=response.last_modified
+            )
+            await store_histories(context, fetch, parsed)
     except NoDataError:
         # Otherwise one absent key would make every request for its basket wait for the ECB.
         await record_fetch(context, build_fetch(series_keys=[], last_modified=None), pattern.dataset_id)
         raise
-    fetch = build_fetch(series_keys=[series.key for series in parsed], last_modified=response.last_modified)
-    await store_histories(context, fetch, parsed)
 
 
 def start_refresh(context: AppContext, pattern: KeyPattern) -> asyncio.Task[None]:

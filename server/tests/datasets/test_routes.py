@@ -86,7 +86,9 @@ async def test_a_failure_with_no_stored_catalog_is_a_503(server, ecb, status):
 async def test_a_slow_load_is_a_503_and_goes_on(server, start_server, ecb):
     await get_json(server, "/datasets")
     gate = ecb.hold_responses("/dataflow/ECB/EXR")
-    short_wait_server = await start_server(ecb, fetch_wait_seconds=0.05)
+    short_wait_server = await start_server(ecb, fetch_wait_seconds=0.2)
+    # On a busy machine, opening a database connection would use up every wait.
+    await get_json(short_wait_server, "/health")
     while len(ecb.paths) < 2:
         assert (await short_wait_server.client.get("/datasets/EXR")).status_code == 503
 

@@ -1,13 +1,11 @@
 import asyncio
-from contextlib import suppress
-from unittest.mock import AsyncMock, Mock
+from unittest.mock import Mock
 
 import httpx
 import pytest
 
 from eurogauge.config import Settings
 from eurogauge.ecb.client import EcbClient
-from eurogauge.ecb.pacer import BackgroundPacer
 from eurogauge.errors import NoDataError, RejectedRequestError, ResponseTooLargeError, UnavailableError
 from eurogauge.keys import parse_key_pattern
 from tests.data_messages import StubEcb
@@ -155,17 +153,3 @@ async def test_refuses_requests_while_the_queue_is_full():
     await fetches
 
     assert (await client.fetch_history(USD)).is_modified
-
-
-async def test_pacer_waits_for_its_interval_after_a_failed_request(monkeypatch):
-    sleep = AsyncMock()
-    monkeypatch.setattr("eurogauge.ecb.pacer.time", Mock(monotonic=lambda: 100))
-    monkeypatch.setattr("asyncio.sleep", sleep)
-    pacer = BackgroundPacer(interval_seconds=8)
-
-    for _ in range(2):
-        with suppress(UnavailableError):
-            async with pacer.pace_request():
-                raise UnavailableError
-
-    assert [call.args for call in sleep.await_args_list] == [(0,), (8,)]

@@ -6,7 +6,6 @@ from hypothesis import strategies as st
 
 from eurogauge.ecb.data_parser import parse_data_message
 from eurogauge.errors import UnavailableError
-from eurogauge.workers import MAX_INLINE_BYTES, run_parser
 from tests.data_messages import build_data_message
 
 USD = "EXR.M.USD.EUR.SP00.A"
@@ -129,11 +128,3 @@ def test_takes_each_value_from_the_newest_data_set():
 def test_refuses_a_malformed_message(message):
     with pytest.raises(UnavailableError, match="malformed data message for dataset EXR"):
         parse_message(message)
-
-
-async def test_parses_a_large_message_in_a_worker_process():
-    body = json.dumps(build_data_message({USD: {"2024-01": 1}})).encode() + b" " * MAX_INLINE_BYTES
-
-    [series] = await run_parser(parse_data_message, body, "EXR")
-
-    assert series.observations == [{"period": "2024-01", "value": 1, "status": "A"}]

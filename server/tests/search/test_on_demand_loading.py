@@ -94,15 +94,24 @@ async def test_a_wrong_segment_count_never_reaches_the_ecb(server, ecb):
     assert read_data_paths(ecb) == []
 
 
-async def test_polls_share_one_load_and_are_loading_until_it_ends(polled_server, ecb):
+async def test_a_search_is_loading_until_its_listing_is_stored(polled_server, ecb):
     gate = ecb.hold_responses("/data/")
-    assert await summarize_search(polled_server, **ALL_FUNDS) == ("loading", 0)
     assert await summarize_search(polled_server, **ALL_FUNDS) == ("loading", 0)
 
     gate.set()
     await wait_for_loads()
 
     assert await summarize_search(polled_server, **ALL_FUNDS) == ("complete", 30)
+
+
+async def test_polls_share_one_load(polled_server, ecb):
+    gate = ecb.hold_responses("/data/")
+    for _ in range(2):
+        await run_search(polled_server, **ALL_FUNDS)
+
+    gate.set()
+    await wait_for_loads()
+
     assert read_data_paths(ecb) == ["/data/IVF"]
 
 

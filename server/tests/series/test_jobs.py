@@ -1,8 +1,16 @@
 import httpx
+import pytest
 
+from eurogauge.keys import parse_key_pattern
 from eurogauge.series.jobs import expire_histories, list_basket_patterns, prefetch_baskets
 from eurogauge.series.repository import select_series
-from tests.series.helpers import GBP, GBP_AND_USD, USD, get_latest, get_series, read_keys
+from tests.series.helpers import ABSENT_KEY, GBP, GBP_AND_USD, USD, get_latest, get_series, read_keys
+
+
+@pytest.fixture
+def small_basket(monkeypatch):
+    patterns = [parse_key_pattern(key) for key in (ABSENT_KEY, USD, GBP)]
+    monkeypatch.setattr("eurogauge.series.jobs.list_basket_patterns", lambda: patterns)
 
 
 async def list_keys_after_expiry(server):
@@ -17,6 +25,7 @@ def test_prefetch_starts_with_the_headlines():
     assert dataset_ids == ["FM", "HICP", "BSI", "GFS", "GFS", "EXR", "MIR"]
 
 
+@pytest.mark.usefixtures("small_basket")
 async def test_prefetch_stores_basket_series_although_others_fail(server, ecb):
     await prefetch_baskets(server.context)
     ecb.fault = httpx.Response(503)
@@ -24,6 +33,7 @@ async def test_prefetch_stores_basket_series_although_others_fail(server, ecb):
     assert read_keys(await get_latest(server, USD, GBP)) == [USD, GBP]
 
 
+@pytest.mark.usefixtures("small_basket")
 async def test_prefetch_skips_a_fresh_series(server, ecb):
     await get_series(server, USD)
 
