@@ -47,5 +47,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentSurface,
   },
   texts: { flex: 1, paddingVertical: 13 },
-  stackedAction: { width: "100%", marginTop: -13 },
+  stackedAction: { width: "100%" },
 }));

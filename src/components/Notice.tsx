@@ -45,5 +45,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.noticeSurface,
   },
   texts: { flex: 1, paddingVertical: 12 },
-  stackedAction: { width: "100%", marginTop: -12 },
+  stackedAction: { width: "100%" },
 }));

@@ -5,10 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../theme/createStylesHook";
 import { MAX_CONTENT_WIDTH } from "../theme/metrics";
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
+import { ScreenTitle, type ScreenTitleProps } from "./ScreenTitle";
 
-interface ScreenProps {
-  title: string;
+interface ScreenProps extends ScreenTitleProps {
   /** Top screens open the side menu; the others go back. */
   navigationButton: "menu" | "back";
   headerAction?: ReactNode;
@@ -32,12 +31,12 @@ function BackButton(): ReactElement {
 }
 
 export function Screen({
-  title,
   navigationButton,
   headerAction,
   footer,
   avoidsKeyboard = false,
   children,
+  ...titleProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
@@ -51,9 +50,7 @@ export function Screen({
     >
       <View style={[styles.column, styles.header]}>
         {navigationButton === "menu" ? <MenuButton /> : <BackButton />}
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
-          {title}
-        </Text>
+        <ScreenTitle {...titleProps} />
         {headerAction}
       </View>
       <View style={[styles.column, styles.body]}>{children}</View>
@@ -70,7 +67,6 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
   header: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 52, paddingHorizontal: 6 },
-  title: { flex: 1 },
   body: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
 }));

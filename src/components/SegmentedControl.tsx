@@ -6,6 +6,8 @@ import { useLayoutClass } from "../theme/useLayoutClass";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const SEGMENT_INSET = 3;
+
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
@@ -49,12 +51,11 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADII.tab, backgroundColor: colors.surfaceMuted },
-  // In a column, Yoga would grow a tall segment to the whole height that the screen offers.
-  target: { flexDirection: "row", flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  target: { flexGrow: 1, justifyContent: "center", minWidth: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
   equalTarget: { flexBasis: 0 },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    // With `flexGrow`, Yoga would give a tall segment the whole height that the screen offers.
+    minHeight: MIN_TOUCH_SIZE - 2 * SEGMENT_INSET,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: 2,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildSavedSelection, encodeStoredState } from "../../dev/fixtures/savedSelections";
 import { openMenuItem, pressControl, setUpApp, USD_KEY } from "../support/appHarness";
-import { pressSelectionAction, pressSheetButton, saveSelectionAs } from "../support/savedSelectionSteps";
+import { pressSelectionAction, saveSelectionAs } from "../support/savedSelectionSteps";
 import { STORAGE_KEY } from "../support/storeHarness";
 
 const app = setUpApp();
@@ -70,7 +70,7 @@ it("check 12: Undo within 5 s restores a deleted selection unchanged", async () 
   await startWithUsdRate();
   await openMenuItem("Saved selections");
   await pressSelectionAction("USD rate", "Delete");
-  await pressSheetButton("Delete this selection?", "Delete");
+  await pressControl("button", "Delete");
   expect(await readStoredRecords()).toEqual([]);
 
   await pressControl("button", "Undo");

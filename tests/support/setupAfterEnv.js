@@ -8,7 +8,7 @@ configure({ asyncUtilTimeout: 15_000 });
 const IGNORED_MESSAGES = [
   /InteractionManager has been deprecated/,
   /Couldn't find the scrollable node handle id/,
-  /An update to (ForwardRef\(FlashList\)|ViewHolderCollection) inside a test/,
+  /An update to (ForwardRef\(FlashList\)|ViewHolderCollection|VirtualizedList|KeyboardAvoidingView) inside a test/,
 ];
 
 for (const level of ["warn", "error"]) {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { describeFilterValue, getChipLabel, hasSelectedOption, type Filter } from "../../modules/search/filters";
-import { SPACING } from "../../theme/metrics";
 import { Chip } from "../Chip";
+import { ChipRow } from "../ChipRow";
 import { FilterSheet } from "./FilterSheet";
 import { SchemeChip } from "./SchemeChip";
 import type { SearchForm } from "./useSearchForm";
@@ -17,13 +17,7 @@ export function FilterBar({ filters, form }: FilterBarProps): ReactElement {
   const editedFilter = filters.find(({ id }) => id === form.editedFilterId);
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipRow style={styles.bar}>
         <SchemeChip />
         {filters.map((filter) => (
           <Chip
@@ -35,7 +29,7 @@ export function FilterBar({ filters, form }: FilterBarProps): ReactElement {
             onPress={() => form.editFilter(filter.id)}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
       {editedFilter && (
         <FilterSheet
           key={editedFilter.id}
@@ -49,6 +43,5 @@ export function FilterBar({ filters, form }: FilterBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: SPACING.screen, paddingVertical: 5 },
+  bar: { marginVertical: 5 },
 });

@@ -22,6 +22,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const figures = useBasketFigures(HEADLINE_ITEMS);
   const isStacked = useLayoutClass() === "stacked";
+  const isFullWidth = (index: number): boolean => isStacked || index === 0 || index === BASKETS.length - 1;
   // Loaded at start, so that the explorer opens at once and offline. Its failure shows only there.
   useDatasetList();
 
@@ -43,12 +44,13 @@ export function HomeScreen(): ReactElement {
               <Animated.View
                 key={basket.id}
                 entering={FadeInDown.delay(index * ENTRANCE_INTERVAL_MS)}
-                style={index === 0 || isStacked ? styles.fullWidthCell : styles.halfWidthCell}
+                style={isFullWidth(index) ? styles.fullWidthCell : styles.halfWidthCell}
               >
                 <BasketCard
                   basket={basket}
                   figure={figures.getFigure(basket.series[0])}
                   isHero={index === 0}
+                  isFullWidth={isFullWidth(index)}
                   onPress={() => navigation.navigate("Basket", { basketId: basket.id })}
                 />
               </Animated.View>
@@ -64,6 +66,6 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
   fullWidthCell: { width: "100%" },
-  // Two cells fill a row, and the last one grows to the full width.
+  // Two cells grow to fill a row.
   halfWidthCell: { width: "40%", flexGrow: 1 },
 });

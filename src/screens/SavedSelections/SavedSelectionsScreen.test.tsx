@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildSavedSelection, encodeStoredState } from "../../../dev/fixtures/savedSelections";
 import { enterText, openMenuItem, pressControl, setUpApp, USD_KEY } from "../../../tests/support/appHarness";
-import { pressSelectionAction, pressSheetButton, saveSelectionAs } from "../../../tests/support/savedSelectionSteps";
+import { pressSelectionAction, saveSelectionAs } from "../../../tests/support/savedSelectionSteps";
 import { failStorageMethod, STORAGE_KEY } from "../../../tests/support/storeHarness";
 
 const app = setUpApp();
@@ -69,7 +69,7 @@ describe("the list", () => {
     await openList();
 
     await pressSelectionAction("USD rate", "Delete");
-    await pressSheetButton("Delete this selection?", "Cancel");
+    await pressControl("button", "Cancel");
 
     expect(screen.getByRole("button", { name: "USD rate" })).toBeOnTheScreen();
   });
@@ -80,10 +80,18 @@ describe("the list", () => {
     expect(await screen.findByText("1 saved selection could not be read.")).toBeOnTheScreen();
   });
 
+  it("does not claim to be empty after a failed read", async () => {
+    failStorageMethod(app.adapters, "getItem");
+
+    await openList();
+
+    await screen.findByRole("heading", { name: "Your selections and settings could not be read." });
+    expect(screen.queryByText("No saved selections yet.")).toBeNull();
+  });
+
   it("loads the selections on Retry after a failed read", async () => {
     const failingRead = failStorageMethod(app.adapters, "getItem");
     await openList();
-    expect(screen.queryByText("No saved selections yet.")).toBeNull();
 
     failingRead.mockRestore();
     await pressControl("button", "Retry");

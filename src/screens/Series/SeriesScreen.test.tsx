@@ -31,10 +31,16 @@ beforeEach(() => {
 });
 
 describe("the headline", () => {
-  it("gives the area, unit, period, status and revision", async () => {
+  it("gives the area, unit, period and status", async () => {
     await openSelection(`key=${INFLATION_KEY}`);
 
-    expect(screen.getByText("Euro area · % year on year · Dec 2026 · Estimated · revised from 2.1%")).toBeOnTheScreen();
+    expect(screen.getByText("Euro area · % year on year · Dec 2026 · Estimated")).toBeOnTheScreen();
+  });
+
+  it("gives the value before a revision", async () => {
+    await openSelection(`key=${INFLATION_KEY}`);
+
+    expect(screen.getByText("revised from 2.1%")).toBeOnTheScreen();
   });
 
   it("marks a series that has ended", async () => {
@@ -82,6 +88,29 @@ it("makes no request when the tab or the range changes", async () => {
   await pressControl("tab", "Table");
 
   expect(app.api.requests.filter((request) => request.startsWith("/series"))).toEqual([`/series?key=${USD_KEY}`]);
+});
+
+describe("the screen behind a sheet", () => {
+  beforeEach(async () => {
+    await openSelection(`key=${USD_KEY}`);
+    await pressControl("button", "Save");
+  });
+
+  it("is hidden from screen readers", () => {
+    expect(screen.queryByRole("tab", { name: "Chart" })).toBeNull();
+  });
+
+  it("is accessible again when the sheet closes", async () => {
+    await pressControl("button", "Cancel");
+
+    expect(screen.getByRole("tab", { name: "Chart" })).toBeOnTheScreen();
+  });
+});
+
+it("says that the metadata describes the source of a transformed series", async () => {
+  await openSelection(`key=${USD_KEY}&transformation=change`);
+
+  expect(screen.getByRole("heading", { name: "About the source series" })).toBeOnTheScreen();
 });
 
 it("copies the key from the metadata", async () => {

@@ -28,11 +28,16 @@ it("opens a series with the default range", async () => {
   expect(screen.getByRole("radio", { name: "Max" })).toBeChecked();
 });
 
-it("shows the version and the API's source name in About, also after Clear cache", async () => {
+it("shows the API's source name in About, also after Clear cache", async () => {
   await pressControl("button", "Clear cache");
 
   await pressControl("button", "About and data source");
 
   expect(await screen.findByText("Source: Sample data, not ECB figures")).toBeOnTheScreen();
-  expect(screen.getByText("Version 1.0.0")).toBeOnTheScreen();
+});
+
+it("shows the version in About", async () => {
+  await pressControl("button", "About and data source");
+
+  expect(await screen.findByText("Version 1.0.0")).toBeOnTheScreen();
 });

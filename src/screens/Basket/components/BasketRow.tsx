@@ -26,7 +26,13 @@ interface BasketRowProps {
 }
 
 function RowCaption({ series, failureMessage }: BasketFigure): ReactElement {
-  if (!series && !failureMessage) return <Skeleton width={100} height={12} />;
+  if (!series && !failureMessage) {
+    return (
+      <View style={styles.captionSkeleton}>
+        <Skeleton width={100} height={12} />
+      </View>
+    );
+  }
   return (
     <>
       <Text variant="small" color="textMuted">
@@ -91,6 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   texts: { flex: 1 },
+  captionSkeleton: { paddingTop: 5 },
   stackedTexts: { width: "100%" },
   sparkline: { width: SPARKLINE_WIDTH, height: 28 },
   narrowSparkline: { width: 36, height: 24 },

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { Callout } from "../../../components/Callout";
 import { RowGroup } from "../../../components/Card";
 import { NavigationRow } from "../../../components/NavigationRow";
 import { NoMatchState } from "../../../components/search/NoMatchState";
 import { ResultList, type ResultListProps } from "../../../components/search/ResultList";
 import { StatusCallout } from "../../../components/search/StatusCallout";
-import { useExplorerNavigation } from "../../../components/search/useExplorerNavigation";
+import { SuccessorCallout } from "../../../components/search/SuccessorCallout";
 import type { SearchForm } from "../../../components/search/useSearchForm";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { Text } from "../../../components/Text";
@@ -38,18 +37,6 @@ function NarrowBySection({ filters, form }: FilterProps): ReactElement | null {
         ))}
       </RowGroup>
     </>
-  );
-}
-
-function SuccessorCallout({ datasetId, query }: { datasetId: string; query: string }): ReactElement {
-  const { openDataset } = useExplorerNavigation();
-  return (
-    <Callout
-      icon="archive-outline"
-      title="No longer updated"
-      message={`This dataset was replaced by ${datasetId}.`}
-      action={{ label: `Open ${datasetId}`, onPress: () => openDataset({ datasetId, query }) }}
-    />
   );
 }
 

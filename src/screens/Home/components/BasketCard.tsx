@@ -28,10 +28,11 @@ interface BasketCardProps {
   basket: Basket;
   figure: BasketFigure;
   isHero: boolean;
+  isFullWidth: boolean;
   onPress: () => void;
 }
 
-export function BasketCard({ basket, figure, isHero, onPress }: BasketCardProps): ReactElement {
+export function BasketCard({ basket, figure, isHero, isFullWidth, onPress }: BasketCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const isNarrow = useLayoutClass() === "narrow";
@@ -47,14 +48,14 @@ export function BasketCard({ basket, figure, isHero, onPress }: BasketCardProps)
             style={StyleSheet.absoluteFill}
           />
         )}
-        <View style={isNarrow && !isHero ? styles.stackedHeader : styles.header}>
+        <View style={isNarrow && !isFullWidth ? styles.stackedHeader : styles.header}>
           {isHero ? <BrandTile size={36} /> : <IconTile icon={icon} />}
           <Text variant={isHero ? "heading" : "label"} style={styles.title}>
             {basket.title}
           </Text>
           {isHero && <Icon name="chevron-forward" size={18} color="textMuted" />}
         </View>
-        <CardFigure caption={caption} figure={figure} isHero={isHero} />
+        <CardFigure caption={caption} figure={figure} isHero={isHero} isFullWidth={isFullWidth} />
       </Card>
     </Touchable>
   );

@@ -7,16 +7,17 @@ import { Skeleton } from "../../../components/Skeleton";
 import { Sparkline } from "../../../components/Sparkline";
 import { Text } from "../../../components/Text";
 import { formatPeriod } from "../../../modules/format/date";
+import { joinParts } from "../../../modules/format/text";
 import { describeLastMove } from "../../../modules/series/policyRate";
 import { getNotableStatusLabel } from "../../../modules/series/status";
 import { useSettings } from "../../../store/hooks";
 import type { BasketFigure } from "../../../store/resources/useBasketFigures";
-import { useLayoutClass } from "../../../theme/useLayoutClass";
 
 interface CardFigureProps {
   caption: string;
   figure: BasketFigure;
   isHero: boolean;
+  isFullWidth: boolean;
 }
 
 function Caption({ children }: { children: string }): ReactElement {
@@ -27,17 +28,25 @@ function Caption({ children }: { children: string }): ReactElement {
   );
 }
 
-export function CardFigure({ caption, figure: { series, failureMessage }, isHero }: CardFigureProps): ReactElement {
+export function CardFigure({
+  caption,
+  figure: { series, failureMessage },
+  isHero,
+  isFullWidth,
+}: CardFigureProps): ReactElement {
   const { decimalSeparator } = useSettings();
-  const isStacked = useLayoutClass() === "stacked";
+  const figureVariant = isHero ? "figureLarge" : "figure";
   if (!series) {
     return (
       <View style={[styles.placeholder, isHero && styles.heroPlaceholder]}>
         <Caption>{caption}</Caption>
         {failureMessage ? (
-          <Text variant="label" color="textMuted">
-            {failureMessage}
-          </Text>
+          <View>
+            <Text aria-hidden variant={figureVariant} color="textMuted">
+              –
+            </Text>
+            <Caption>{failureMessage}</Caption>
+          </View>
         ) : (
           <>
             <Skeleton width="50%" height={isHero ? 44 : 26} />
@@ -55,16 +64,13 @@ export function CardFigure({ caption, figure: { series, failureMessage }, isHero
     <View>
       <Caption>{caption}</Caption>
       <View style={styles.figureRow}>
-        <Figure value={latest.value} format={series} variant={isHero ? "figureLarge" : "figure"} />
-        <Sparkline
-          series={series}
-          style={[isHero ? styles.heroSparkline : styles.sparkline, isStacked && styles.belowCaption]}
-        />
+        <Figure value={latest.value} format={series} variant={figureVariant} />
+        <Sparkline series={series} style={isHero ? styles.heroSparkline : styles.sparkline} />
       </View>
       <View style={styles.changeRow}>
         <View style={styles.period}>
-          <Caption>{formatPeriod(latest.period)}</Caption>
-          {statusLabel !== null && <Caption>{statusLabel}</Caption>}
+          <Caption>{joinParts(formatPeriod(latest.period), isFullWidth && statusLabel)}</Caption>
+          {!isFullWidth && statusLabel !== null && <Caption>{statusLabel}</Caption>}
           {lastMove !== null && <Caption>{lastMove}</Caption>}
         </View>
         <ChangeBadge format={series} latest={latest.value} previous={previous?.value} />
@@ -78,10 +84,8 @@ const styles = StyleSheet.create({
   placeholder: { minHeight: 72, gap: 6 },
   heroPlaceholder: { minHeight: 100 },
   figureRow: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between", gap: 10 },
-  // Its height follows its width, so it grows in a card that fills a row.
-  sparkline: { flex: 1, maxWidth: "50%", aspectRatio: 2.4, maxHeight: 56, marginTop: -26 },
-  heroSparkline: { flex: 1, maxWidth: "55%", height: 64, marginTop: -16 },
-  belowCaption: { marginTop: 0 },
+  sparkline: { flex: 1, maxWidth: "50%", height: 26, marginTop: 4 },
+  heroSparkline: { flex: 1, maxWidth: "55%", height: 48 },
   changeRow: {
     flexDirection: "row",
     flexWrap: "wrap",

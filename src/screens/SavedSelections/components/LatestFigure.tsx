@@ -15,7 +15,7 @@ import { SPACING } from "../../../theme/metrics";
 import type { FigureState } from "../useSelectionFigures";
 
 const NO_BREAK_SPACE = "\u00A0";
-const SPARKLINE_SIZE = { width: 112, height: 38 };
+const SPARKLINE_SIZE = { width: 112, height: 32 };
 
 function describeFailure(reason: RequestFailure["reason"]): string {
   if (reason === "no_data") return NO_DATA_TITLE;
@@ -72,5 +72,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACING.gap },
   skeletons: { gap: 4 },
   value: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-  sparkline: { flexGrow: 1, width: 44, maxWidth: SPARKLINE_SIZE.width, height: SPARKLINE_SIZE.height },
+  sparkline: {
+    flexGrow: 1,
+    width: 44,
+    maxWidth: SPARKLINE_SIZE.width,
+    height: SPARKLINE_SIZE.height,
+    marginVertical: 4,
+  },
 });

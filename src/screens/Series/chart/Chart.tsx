@@ -1,8 +1,6 @@
 import { useCallback, useLayoutEffect, useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { AdjustableView } from "../../../components/AdjustableView";
-import { EmptyState } from "../../../components/EmptyState";
-import { NO_DATA_TITLE } from "../../../components/LoadStateView";
 import { useMeasuredSize } from "../../../components/useMeasuredSize";
 import { stepThroughTimeline } from "../../../modules/chart/cursor";
 import type { EpochDay } from "../../../modules/chart/days";
@@ -11,6 +9,7 @@ import { buildReadout, type Readout } from "../../../modules/chart/readout";
 import { describeReadout, summarizeChart } from "../../../modules/chart/speech";
 import type { SelectionData } from "../../../modules/selection/selectionData";
 import { useSettings } from "../../../store/hooks";
+import { EmptyRangeState } from "../range/EmptyRangeState";
 import { ChartPlot } from "./ChartPlot";
 import type { Legend } from "./useLegend";
 
@@ -50,7 +49,7 @@ export function Chart({ data, legend, height, hasReadout, onReadoutChange }: Cha
   return (
     <View onLayout={onLayout} style={{ minHeight: height }}>
       {model.timeline.length === 0 ? (
-        <EmptyState icon="analytics-outline" title={NO_DATA_TITLE} message="Try another range." />
+        <EmptyRangeState />
       ) : (
         <AdjustableView
           label={summary}

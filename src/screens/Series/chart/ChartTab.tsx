@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { IconButton } from "../../../components/IconButton";
@@ -8,47 +8,42 @@ import { canPickSeries } from "../../../modules/chart/seriesColors";
 import { describeRange } from "../../../modules/selection/range";
 import { SPACING } from "../../../theme/metrics";
 import { useLayoutClass } from "../../../theme/useLayoutClass";
+import { TransformationMenu } from "../components/TransformationMenu";
 import { RangePicker } from "../range/RangePicker";
-import type { SelectionProps } from "../types";
+import type { SeriesViewProps } from "../types";
 import { Chart } from "./Chart";
 import { ClearReadoutButton } from "./ClearReadoutButton";
 import { CompactLegend } from "./CompactLegend";
-import { LegendCard, type LegendActions } from "./LegendCard";
+import { LegendCard } from "./LegendCard";
 import { LowHighCard } from "./LowHighCard";
 import { useLegend } from "./useLegend";
 
 const WINDOW_HEIGHT_RATIO = 0.3;
 const MIN_CHART_HEIGHT = 190;
 
-interface ChartTabProps extends SelectionProps, LegendActions {
+interface ChartTabProps extends SeriesViewProps {
   readout: Readout | null;
   /** Must keep its identity between renders. */
   onReadoutChange: (readout: Readout | null) => void;
-  /** Shown at the top left of the chart's card. */
-  toolbar: ReactNode;
   onOpenFullScreen: () => void;
 }
 
-export function ChartTab({
-  selection,
-  data,
-  onChange,
-  readout,
-  onReadoutChange,
-  toolbar,
-  onOpenFullScreen,
-  ...legendActions
-}: ChartTabProps): ReactElement {
+export function ChartTab({ viewState, readout, onReadoutChange, onOpenFullScreen }: ChartTabProps): ReactElement {
+  const { selection, changeSelection, data, sourceSeries, pickedKeys } = viewState;
   const height = Math.max(Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO), MIN_CHART_HEIGHT);
   const legendColumnCount = useLayoutClass() === "regular" ? 3 : 2;
-  const legend = useLegend(data, legendActions.pickedKeys, readout);
+  const legend = useLegend(data, pickedKeys, readout);
   const onlyEntry = legend.entries.length === 1 ? legend.entries[0] : undefined;
 
   return (
     <>
       <Card>
         <View style={styles.toolbar}>
-          {toolbar}
+          <TransformationMenu
+            transformation={data.transformation}
+            sourceSeries={sourceSeries}
+            onChange={changeSelection}
+          />
           <Text variant="small" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.range}>
             {!readout && typeof selection.range !== "string" && describeRange(selection.range)}
           </Text>
@@ -72,10 +67,10 @@ export function ChartTab({
           {canPickSeries(data) && <CompactLegend legend={legend} columnCount={legendColumnCount} />}
         </View>
         <View style={styles.rangePicker}>
-          <RangePicker selection={selection} data={data} onChange={onChange} />
+          <RangePicker viewState={viewState} />
         </View>
       </Card>
-      {onlyEntry ? <LowHighCard entry={onlyEntry} /> : <LegendCard data={data} legend={legend} {...legendActions} />}
+      {onlyEntry ? <LowHighCard entry={onlyEntry} /> : <LegendCard viewState={viewState} legend={legend} />}
     </>
   );
 }

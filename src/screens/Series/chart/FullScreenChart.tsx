@@ -5,14 +5,13 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { SourceNote } from "../../../components/DataOriginText";
 import { IconButton } from "../../../components/IconButton";
 import { useMeasuredSize } from "../../../components/useMeasuredSize";
-import type { DataOrigin } from "../../../modules/api/types";
 import { fitPanelHeight } from "../../../modules/chart/layout";
 import type { Readout } from "../../../modules/chart/readout";
 import { createStylesHook } from "../../../theme/createStylesHook";
 import { MaxFontScaleContext, CHART_MAX_FONT_SCALE } from "../../../theme/fontScale";
 import { SPACING } from "../../../theme/metrics";
 import { RangePicker } from "../range/RangePicker";
-import type { SelectionProps } from "../types";
+import type { SeriesViewProps } from "../types";
 import { Chart } from "./Chart";
 import { ClearReadoutButton } from "./ClearReadoutButton";
 import { CompactLegend } from "./CompactLegend";
@@ -23,19 +22,12 @@ import { useLegend } from "./useLegend";
 const MIN_CHART_HEIGHT = 130;
 const MIN_LEGEND_COLUMN_WIDTH = 110;
 
-interface FullScreenChartProps extends SelectionProps {
-  pickedKeys: string[] | null;
-  origin: DataOrigin;
+interface FullScreenChartProps extends SeriesViewProps {
   onClose: () => void;
 }
 
-export function FullScreenChart({
-  pickedKeys,
-  origin,
-  onClose,
-  ...selectionProps
-}: FullScreenChartProps): ReactElement {
-  const { data } = selectionProps;
+export function FullScreenChart({ viewState, onClose }: FullScreenChartProps): ReactElement {
+  const { data, origin, pickedKeys } = viewState;
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const [chartArea, onChartAreaLayout] = useMeasuredSize();
@@ -67,7 +59,7 @@ export function FullScreenChart({
         </ScrollView>
         <View style={styles.footer}>
           <View style={styles.rangePicker}>
-            <RangePicker {...selectionProps} />
+            <RangePicker viewState={viewState} />
           </View>
           <SourceNote origin={origin} />
         </View>

@@ -6,40 +6,26 @@ import { getFlagCode } from "../../../components/Flag";
 import { Text } from "../../../components/Text";
 import { showToast } from "../../../components/Toast";
 import { canPickSeries, MAX_COLORED_SERIES_COUNT, togglePick } from "../../../modules/chart/seriesColors";
-import type { SelectionData } from "../../../modules/selection/selectionData";
+import { removeSeriesKey } from "../../../modules/selection/seriesKeys";
 import { SPACING } from "../../../theme/metrics";
+import type { SeriesViewProps } from "../types";
 import { LegendRow } from "./LegendRow";
 import { LegendEntriesContext } from "./LegendRowTexts";
 import type { Legend } from "./useLegend";
 
-export interface LegendActions {
-  /** Null stands for the default picks. */
-  pickedKeys: string[] | null;
-  onPickedKeysChange: (pickedKeys: string[]) => void;
-  onRemoveSeries: (seriesKey: string) => void;
-}
-
-interface LegendCardProps extends LegendActions {
-  data: SelectionData;
-  legend: Legend;
-}
-
-type LegendRowsProps = Omit<LegendCardProps, "legend"> & Pick<Legend, "colorByKey">;
-
+/** Memoised, so that a read-out re-renders only the texts of each row. */
 const LegendRows = memo(function LegendRows({
-  data,
+  viewState,
   colorByKey,
-  pickedKeys,
-  onPickedKeysChange,
-  onRemoveSeries,
-}: LegendRowsProps): ReactElement {
+}: SeriesViewProps & Pick<Legend, "colorByKey">): ReactElement {
+  const { selection, changeSelection, data, sourceSeries, pickedKeys, setPickedKeys } = viewState;
   const canPick = canPickSeries(data);
   const showsFlags = new Set(data.seriesList.map(getFlagCode)).size > 1;
   const seriesList = canPick ? sort(data.seriesList, ({ label }) => label) : data.seriesList;
 
   function handleTogglePick(seriesKey: string): void {
     const changedKeys = togglePick(data, pickedKeys, seriesKey);
-    if (changedKeys) onPickedKeysChange(changedKeys);
+    if (changedKeys) setPickedKeys(changedKeys);
     else showToast({ message: `Up to ${MAX_COLORED_SERIES_COUNT} series can be highlighted. Tap one to clear it.` });
   }
 
@@ -57,17 +43,19 @@ const LegendRows = memo(function LegendRows({
           color={colorByKey.get(series.key)}
           showsFlag={showsFlags}
           onTogglePick={canPick ? () => handleTogglePick(series.key) : null}
-          onRemove={() => onRemoveSeries(series.key)}
+          onRemove={() =>
+            changeSelection({ seriesKeys: removeSeriesKey(selection.seriesKeys, series.key, sourceSeries) })
+          }
         />
       ))}
     </RowGroup>
   );
 });
 
-export function LegendCard({ legend, ...props }: LegendCardProps): ReactElement {
+export function LegendCard({ viewState, legend }: SeriesViewProps & { legend: Legend }): ReactElement {
   return (
     <LegendEntriesContext value={legend.entries}>
-      <LegendRows {...props} colorByKey={legend.colorByKey} />
+      <LegendRows viewState={viewState} colorByKey={legend.colorByKey} />
     </LegendEntriesContext>
   );
 }

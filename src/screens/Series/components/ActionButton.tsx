@@ -20,7 +20,7 @@ export function ActionButton({ icon, label, isBusy = false, onPress }: ActionBut
       <View style={styles.icon}>
         {isBusy ? <ActivityIndicator color={colors.accentText} /> : <Icon name={icon} size={22} color="accentText" />}
       </View>
-      <Text variant="smallStrong" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text variant="smallStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Text>
     </Touchable>

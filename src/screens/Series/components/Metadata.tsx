@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { RowGroup } from "../../../components/Card";
 import { Chip } from "../../../components/Chip";
+import { ChipRow } from "../../../components/ChipRow";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { useCopyText } from "../../../components/useCopyText";
 import type { Series } from "../../../modules/api/types";
@@ -13,6 +14,7 @@ import { findLatestPair } from "../../../modules/series/observations";
 import type { IsoDate } from "../../../modules/series/period";
 import { getDistinguishingLabels } from "../../../modules/series/titles";
 import { useSettings, useToday } from "../../../store/hooks";
+import { SPACING } from "../../../theme/metrics";
 import { MetadataRow } from "./MetadataRow";
 
 function getLatestPercentChange({ observations, decimals }: Series, today: IsoDate): number | null {
@@ -62,24 +64,24 @@ function SeriesDetails({ series }: { series: Series }): ReactElement {
   );
 }
 
+interface MetadataProps {
+  sourceSeries: Series[];
+  isTransformed: boolean;
+}
+
 /** Describes the published series, before any transformation. Memoised, because a read-out re-renders its parent. */
-export const Metadata = memo(function Metadata({ sourceSeries }: { sourceSeries: Series[] }): ReactElement | null {
+export const Metadata = memo(function Metadata({ sourceSeries, isTransformed }: MetadataProps): ReactElement | null {
   const [selectedKey, setSelectedKey] = useState<string>();
   const series = sourceSeries.find(({ key }) => key === selectedKey) ?? sourceSeries[0];
   if (!series) return null;
   const labels = getDistinguishingLabels(sourceSeries);
   const isSingle = sourceSeries.length === 1;
+  const subject = isSingle ? "this series" : "these series";
   return (
     <>
-      <SectionTitle title={isSingle ? "About this series" : "About these series"} />
+      <SectionTitle title={`About ${isTransformed ? "the source series" : subject}`} />
       {!isSingle && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          role="radiogroup"
-          style={styles.picker}
-          contentContainerStyle={styles.chips}
-        >
+        <ChipRow role="radiogroup" style={styles.picker}>
           {sourceSeries.map(({ key, title }, index) => (
             <Chip
               key={key}
@@ -90,20 +92,21 @@ export const Metadata = memo(function Metadata({ sourceSeries }: { sourceSeries:
               onPress={() => setSelectedKey(key)}
             />
           ))}
-        </ScrollView>
+        </ChipRow>
       )}
       <SeriesDetails series={series} />
       <SectionTitle title="Dimensions" />
       <RowGroup>
-        {series.dimensions.map(({ id, name, label }) => (
-          <MetadataRow key={id} label={name} value={label} />
-        ))}
+        {series.dimensions
+          .filter(({ id }) => id !== "FREQ")
+          .map(({ id, name, label }) => (
+            <MetadataRow key={id} label={name} value={label} />
+          ))}
       </RowGroup>
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  picker: { flexGrow: 0 },
-  chips: { gap: 6 },
+  picker: { marginHorizontal: -SPACING.screen },
 });

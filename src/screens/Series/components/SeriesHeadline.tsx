@@ -4,11 +4,9 @@ import { ChangeBadge } from "../../../components/ChangeBadge";
 import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
 import { Figure } from "../../../components/Figure";
 import { Text } from "../../../components/Text";
-import type { Observation } from "../../../modules/api/types";
 import type { Readout } from "../../../modules/chart/readout";
 import { describePeriod } from "../../../modules/format/date";
 import { formatFigure } from "../../../modules/format/figure";
-import type { DecimalSeparator } from "../../../modules/format/number";
 import { joinParts } from "../../../modules/format/text";
 import type { DisplayedSeries } from "../../../modules/selection/selectionData";
 import { describeContext } from "../../../modules/series/context";
@@ -16,6 +14,7 @@ import { findLatestPair } from "../../../modules/series/observations";
 import { describeRevision, getNotableStatusLabel } from "../../../modules/series/status";
 import { useSettings, useToday } from "../../../store/hooks";
 import { SPACING } from "../../../theme/metrics";
+import { useLayoutClass } from "../../../theme/useLayoutClass";
 
 interface SeriesHeadlineProps {
   series: DisplayedSeries;
@@ -24,18 +23,11 @@ interface SeriesHeadlineProps {
   action: ReactNode;
 }
 
-function describeObservation(observation: Observation, series: DisplayedSeries, separator: DecimalSeparator): string {
-  return joinParts(
-    describePeriod(series, observation),
-    getNotableStatusLabel(observation),
-    describeRevision(observation, (value) => formatFigure(value, series, separator)),
-  );
-}
-
 /** The latest figure of one series, or the one under the user's finger. */
 export function SeriesHeadline({ series, readout, showsPercent, action }: SeriesHeadlineProps): ReactElement {
   const today = useToday();
   const { decimalSeparator } = useSettings();
+  const isStacked = useLayoutClass() === "stacked";
   const pair = useMemo(() => findLatestPair(series.history, today), [series, today]);
   const context = useMemo(
     () => describeContext({ ...series, observations: series.history }, today, decimalSeparator),
@@ -44,40 +36,53 @@ export function SeriesHeadline({ series, readout, showsPercent, action }: Series
   // A read-out keeps this height, so that the chart does not move under the finger.
   const [idleHeight, setIdleHeight] = useState<number>();
   const observation = readout ? readout.observations[0] : pair?.latest;
+  const revision =
+    observation && describeRevision(observation, (value) => formatFigure(value, series, decimalSeparator));
 
   return (
     <View
       style={readout && { height: idleHeight }}
       onLayout={({ nativeEvent }) => setIdleHeight(nativeEvent.layout.height)}
     >
-      <View style={styles.row}>
-        <View style={styles.figures}>
-          <Figure value={observation?.value ?? null} format={series} variant="figureLarge" />
-          {!readout && pair && (
-            <ChangeBadge
-              format={series}
-              latest={pair.latest.value}
-              previous={pair.previous?.value}
-              showsPercent={showsPercent}
-            />
+      <View style={styles.figures}>
+        <Figure value={observation?.value ?? null} format={series} variant="figureLarge" />
+        {!readout && pair && (
+          <ChangeBadge
+            format={series}
+            latest={pair.latest.value}
+            previous={pair.previous?.value}
+            showsPercent={showsPercent}
+          />
+        )}
+      </View>
+      <View style={isStacked ? styles.stackedDetails : styles.details}>
+        <View style={styles.captions}>
+          <Text variant="caption" color="textMuted">
+            {joinParts(
+              series.area?.name,
+              series.baseUnit,
+              observation && describePeriod(series, observation),
+              observation && getNotableStatusLabel(observation),
+              readout && revision,
+            )}
+          </Text>
+          {!readout && Boolean(revision) && (
+            <Text variant="captionStrong" color="accentText">
+              {revision}
+            </Text>
           )}
+          {!readout && context !== null && <Text variant="captionStrong">{context}</Text>}
+          {!readout && pair && <DiscontinuedNote series={series} latestPeriod={pair.latest.period} />}
         </View>
         {action}
       </View>
-      <Text variant="caption" color="textMuted">
-        {joinParts(
-          series.area?.name,
-          series.baseUnit,
-          observation && describeObservation(observation, series, decimalSeparator),
-        )}
-      </Text>
-      {!readout && context !== null && <Text variant="captionStrong">{context}</Text>}
-      {!readout && pair && <DiscontinuedNote series={series} latestPeriod={pair.latest.period} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: 4 },
-  figures: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, alignItems: "center", columnGap: SPACING.gap },
+  figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.gap },
+  details: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between", gap: SPACING.gap },
+  stackedDetails: { alignItems: "flex-start" },
+  captions: { flexShrink: 1 },
 });

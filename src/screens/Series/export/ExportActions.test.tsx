@@ -74,7 +74,7 @@ it("shows no message when the share sheet closes, since the user may have cancel
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
-it("reports a failed export, and Retry shares the file", async () => {
+it("shares the file on Retry after a failed export", async () => {
   await openDollarRate();
   jest.spyOn(app.adapters.exports, "writeFile").mockRejectedValueOnce(new Error("no space left on device"));
   await pressControl("button", "Export CSV");

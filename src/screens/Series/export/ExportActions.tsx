@@ -4,10 +4,10 @@ import { countValues, getExportTitle } from "../../../modules/export/captions";
 import type { ExportFormat } from "../../../modules/export/exportFiles";
 import type { ExportRequest } from "../../../modules/export/exportRequest";
 import { exceedsWorkbookLimit } from "../../../modules/export/workbook";
-import type { Selection } from "../../../modules/selection/selection";
 import { useSettings } from "../../../store/hooks";
 import { useSavedSelection } from "../../../store/user/hooks";
 import { ActionButton } from "../components/ActionButton";
+import type { SeriesViewProps } from "../types";
 import { ExportImage } from "./ExportImage";
 import { EMPTY_RANGE_MESSAGE, ShareSheet } from "./ShareSheet";
 import { useExportJob } from "./useExportJob";
@@ -16,8 +16,7 @@ const ACTION_TOAST_DURATION_MS = 8_000;
 
 const FORMAT_NAMES: Record<ExportFormat, string> = { csv: "CSV file", pdf: "PDF", png: "image", xlsx: "workbook" };
 
-interface ExportActionsProps extends Pick<ExportRequest, "data" | "origin" | "pickedKeys" | "mapPeriod"> {
-  selection: Selection;
+interface ExportActionsProps extends SeriesViewProps {
   savedSelectionId: string | undefined;
 }
 
@@ -25,11 +24,12 @@ function showErrorToast(message: string, label: string, onPress: () => void): vo
   showToast({ icon: "alert-circle-outline", message, action: { label, onPress } }, ACTION_TOAST_DURATION_MS);
 }
 
-export function ExportActions({ selection, savedSelectionId, ...content }: ExportActionsProps): ReactElement {
+export function ExportActions({ viewState, savedSelectionId }: ExportActionsProps): ReactElement {
+  const { selection, data, origin, pickedKeys, mapPeriod } = viewState;
   const { decimalSeparator } = useSettings();
   const savedSelection = useSavedSelection(savedSelectionId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const request: ExportRequest = { ...content, view: selection.view, decimalSeparator };
+  const request: ExportRequest = { data, origin, pickedKeys, mapPeriod, view: selection.view, decimalSeparator };
   const closeSheet = (): void => setIsSheetOpen(false);
 
   const { job, startJob, imageRef } = useExportJob({

@@ -26,7 +26,7 @@ export function MapLegend({ choropleth }: { choropleth: Choropleth }): ReactElem
           <Svg width="100%" height={SWATCH_HEIGHT}>
             <Rect width="100%" height={SWATCH_HEIGHT} rx={3} fill={color} />
           </Svg>
-          <Text variant="axis" color="textMuted" numberOfLines={2} adjustsFontSizeToFit style={styles.label}>
+          <Text variant="axis" color="textMuted" style={styles.label}>
             {label}
           </Text>
         </View>
@@ -39,13 +39,12 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignContent: "center",
     gap: 4,
     // Has room for labels of two lines, so that the slider below does not move while it is dragged.
-    minHeight: 52,
+    minHeight: 56,
     paddingHorizontal: SPACING.gap,
-    paddingTop: 7,
-    paddingBottom: 3,
+    paddingTop: 12,
+    paddingBottom: 2,
   },
   entry: { flexGrow: 1, flexBasis: 0, gap: 4 },
   stackedEntry: { flexGrow: 0, flexBasis: "49%" },

@@ -2,32 +2,28 @@ import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } f
 import { useAdapters } from "../../../adapters/AdaptersContext";
 import { RowGroup } from "../../../components/Card";
 import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
-import { EmptyState } from "../../../components/EmptyState";
-import { NO_DATA_TITLE } from "../../../components/LoadStateView";
 import { buildChoropleth } from "../../../modules/map/choropleth";
 import { findMapValues, listMapPeriods } from "../../../modules/map/mapValues";
+import { EmptyRangeState } from "../range/EmptyRangeState";
 import { RangePicker } from "../range/RangePicker";
-import type { SelectionProps } from "../types";
+import type { SeriesViewProps } from "../types";
 import { MapArea } from "./MapArea";
 import { MapLegend } from "./MapLegend";
 import { PeriodSlider } from "./PeriodSlider";
 import { Ranking } from "./Ranking";
 
-interface MapTabProps extends SelectionProps {
-  /** Null shows each country's latest value. */
-  period: string | null;
-  onPeriodChange: (period: string | null) => void;
+interface MapTabProps extends SeriesViewProps {
   /** Scrolls the page up to the map. */
   onRevealMap: () => void;
 }
 
-export function MapTab({ period, onPeriodChange, onRevealMap, ...selectionProps }: MapTabProps): ReactElement {
-  const { data } = selectionProps;
+export function MapTab({ viewState, onRevealMap }: MapTabProps): ReactElement {
+  const { data, mapPeriod, setMapPeriod } = viewState;
   const { playSelectionHaptic } = useAdapters();
   const [selectedCountryCode, setSelectedCountryCode] = useState<string | null>(null);
   const periods = useMemo(() => listMapPeriods(data), [data]);
   const latestPeriod = useMemo(() => findMapValues(data, null)?.period, [data]);
-  const choropleth = useMemo(() => buildChoropleth(data, period), [data, period]);
+  const choropleth = useMemo(() => buildChoropleth(data, mapPeriod), [data, mapPeriod]);
   // The map follows the slider at once, and the 28 rows below it catch up.
   const deferredChoropleth = useDeferredValue(choropleth);
 
@@ -47,12 +43,8 @@ export function MapTab({ period, onPeriodChange, onRevealMap, ...selectionProps 
   if (!choropleth) {
     return (
       <>
-        <RangePicker {...selectionProps} />
-        <EmptyState
-          icon="map-outline"
-          title={NO_DATA_TITLE}
-          message="No EU country has a figure in this range. Choose another range."
-        />
+        <RangePicker viewState={viewState} />
+        <EmptyRangeState />
       </>
     );
   }
@@ -67,7 +59,7 @@ export function MapTab({ period, onPeriodChange, onRevealMap, ...selectionProps 
             periods={periods}
             period={choropleth.period}
             isLatest={isLatest}
-            onChange={(selectedPeriod) => onPeriodChange(selectedPeriod === latestPeriod ? null : selectedPeriod)}
+            onChange={(selectedPeriod) => setMapPeriod(selectedPeriod === latestPeriod ? null : selectedPeriod)}
           />
         )}
       </RowGroup>

@@ -4,7 +4,7 @@ import { Sheet } from "../../../components/Sheet";
 import { describeRange, resolveRange } from "../../../modules/selection/range";
 import { RANGE_PRESETS, type Range } from "../../../modules/selection/selection";
 import type { SelectionData } from "../../../modules/selection/selectionData";
-import type { SelectionProps } from "../types";
+import type { SeriesViewProps } from "../types";
 import { CustomRangeForm } from "./CustomRangeForm";
 
 const OPTIONS = ([...RANGE_PRESETS, "Custom"] as const).map((value) => ({ value, label: value }));
@@ -14,13 +14,13 @@ function describeAvailableRange({ seriesList, today }: SelectionData): string {
   return `Figures cover ${describeRange(resolveRange("Max", histories, today))}`;
 }
 
-export function RangePicker({ selection, data, onChange }: SelectionProps): ReactElement {
+export function RangePicker({ viewState: { selection, changeSelection, data } }: SeriesViewProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const availableRange = useMemo(() => describeAvailableRange(data), [data]);
 
   function selectRange(range: Range): void {
     setIsSheetOpen(false);
-    onChange({ range });
+    changeSelection({ range });
   }
 
   return (

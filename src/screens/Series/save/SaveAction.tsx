@@ -1,29 +1,16 @@
 import { useState, type ReactElement } from "react";
-import { shallowEqual } from "react-redux";
 import { describeSelection } from "../../../components/saved/describeSelection";
 import { Sheet } from "../../../components/Sheet";
 import { showToast } from "../../../components/Toast";
-import { getRequestKey } from "../../../modules/api/resources";
-import type { Series } from "../../../modules/api/types";
 import { normalizeName } from "../../../modules/saved/name";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { resolveEntries } from "../../../store/resources/entries";
+import { useAppDispatch } from "../../../store/hooks";
 import { saveSelection, validateSelectionName } from "../../../store/user/selectionThunks";
 import { ActionButton } from "../components/ActionButton";
-import type { SelectionProps } from "../types";
+import type { SeriesViewProps } from "../types";
 import { SaveForm } from "./SaveForm";
 
-/** Returns the series that the screen has loaded, before any transformation. */
-function useSourceSeries(seriesKeys: string[]): Series[] {
-  return useAppSelector(({ resources }) => {
-    const entries = seriesKeys.flatMap((key) => resolveEntries(resources.entries, getRequestKey("series", key)));
-    return [...new Set(entries.map((entry) => entry.payload as Series))];
-  }, shallowEqual);
-}
-
-export function SaveAction({ selection, data }: Pick<SelectionProps, "selection" | "data">): ReactElement {
+export function SaveAction({ viewState: { selection, data, sourceSeries } }: SeriesViewProps): ReactElement {
   const dispatch = useAppDispatch();
-  const sourceSeries = useSourceSeries(selection.seriesKeys);
   const [isOpen, setIsOpen] = useState(false);
   const [suggestedName, setSuggestedName] = useState("");
   // Outlives a swipe or a tap outside the sheet. Only Cancel and a successful save discard it.

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import type { DisplayedSeries } from "../../../modules/selection/selectionData";
 import { MIN_TOUCH_SIZE } from "../../../theme/metrics";
 import { Cell } from "./Cell";
+import type { TableColumns } from "./tableLayout";
 
 interface SortButtonProps {
   isNewestFirst: boolean;
@@ -28,9 +28,9 @@ export function SortButton({ isNewestFirst, onPress }: SortButtonProps): ReactEl
   );
 }
 
-function HeaderCell({ label, unit }: { label: string; unit?: string }): ReactElement {
+function HeaderCell({ label, unit, width }: { label: string; unit?: string; width: number }): ReactElement {
   return (
-    <Cell>
+    <Cell width={width}>
       <Text variant="smallStrong" color="textMuted" numberOfLines={4} style={styles.text}>
         {label}
       </Text>
@@ -43,14 +43,13 @@ function HeaderCell({ label, unit }: { label: string; unit?: string }): ReactEle
   );
 }
 
-export function HeaderCells({ seriesList }: { seriesList: DisplayedSeries[] }): ReactElement {
-  const isSingle = seriesList.length === 1;
+export function HeaderCells({ valueColumns, statusWidth }: TableColumns): ReactElement {
   return (
     <>
-      {seriesList.map(({ key, label, unit }) => (
-        <HeaderCell key={key} label={isSingle ? "Value" : label} unit={unit} />
+      {valueColumns.map(({ series: { key, label, unit }, width }) => (
+        <HeaderCell key={key} label={statusWidth === null ? label : "Value"} unit={unit} width={width} />
       ))}
-      {isSingle && <HeaderCell label="Status" />}
+      {statusWidth !== null && <HeaderCell label="Status" width={statusWidth} />}
     </>
   );
 }

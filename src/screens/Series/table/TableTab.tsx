@@ -1,15 +1,14 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card";
-import { EmptyState } from "../../../components/EmptyState";
-import { NO_DATA_TITLE } from "../../../components/LoadStateView";
 import { buildTableRows } from "../../../modules/selection/tableRows";
+import { EmptyRangeState } from "../range/EmptyRangeState";
 import { RangePicker } from "../range/RangePicker";
-import type { SelectionProps } from "../types";
+import type { SeriesViewProps } from "../types";
 import { ObservationTable } from "./ObservationTable";
 
-export function TableTab(props: SelectionProps): ReactElement {
-  const { seriesList } = props.data;
+export function TableTab({ viewState }: SeriesViewProps): ReactElement {
+  const { seriesList } = viewState.data;
   const [isNewestFirst, setIsNewestFirst] = useState(true);
   const rows = useMemo(() => {
     const oldestFirst = buildTableRows(seriesList);
@@ -18,10 +17,10 @@ export function TableTab(props: SelectionProps): ReactElement {
 
   return (
     <>
-      <RangePicker {...props} />
+      <RangePicker viewState={viewState} />
       <Card style={styles.card}>
         {rows.length === 0 ? (
-          <EmptyState icon="calendar-outline" title={NO_DATA_TITLE} message="Choose another range." />
+          <EmptyRangeState />
         ) : (
           <ObservationTable
             seriesList={seriesList}

@@ -6,14 +6,14 @@ import type { Observation } from "../../../modules/api/types";
 import { formatPeriod } from "../../../modules/format/date";
 import { formatNumber } from "../../../modules/format/number";
 import { joinParts } from "../../../modules/format/text";
-import type { DisplayedSeries } from "../../../modules/selection/selectionData";
 import type { TableRow } from "../../../modules/selection/tableRows";
 import { describeRevision, getNotableStatusLabel, getStatusLabel } from "../../../modules/series/status";
 import { useSettings } from "../../../store/hooks";
 import { Cell } from "./Cell";
+import type { TableColumns, ValueColumn } from "./tableLayout";
 
 interface ValueCellProps {
-  series: DisplayedSeries;
+  column: ValueColumn;
   periodLabel: string;
   observation: Observation | null;
   showsStatus: boolean;
@@ -21,7 +21,7 @@ interface ValueCellProps {
 
 /** Memoised, so that mounting further columns does not re-render the earlier ones. */
 const ValueCell = memo(function ValueCell({
-  series,
+  column: { series, width },
   periodLabel,
   observation,
   showsStatus,
@@ -33,7 +33,7 @@ const ValueCell = memo(function ValueCell({
     observation &&
     joinParts(showsStatus && getNotableStatusLabel(observation), describeRevision(observation, formatValue));
   return (
-    <Cell aria-label={joinParts(valueText, note, series.label, periodLabel)}>
+    <Cell width={width} aria-label={joinParts(valueText, note, series.label, periodLabel)}>
       <Text variant="bodyStrong">{valueText}</Text>
       {note ? (
         <Text variant="axis" color="accentText" style={styles.note}>
@@ -44,10 +44,10 @@ const ValueCell = memo(function ValueCell({
   );
 });
 
-function StatusCell({ observation }: { observation: Observation }): ReactElement {
+function StatusCell({ observation, width }: { observation: Observation; width: number }): ReactElement {
   const notableLabel = getNotableStatusLabel(observation);
   return (
-    <Cell>
+    <Cell width={width}>
       {notableLabel ? (
         <Badge label={notableLabel} />
       ) : (
@@ -59,26 +59,28 @@ function StatusCell({ observation }: { observation: Observation }): ReactElement
   );
 }
 
-interface ValueCellsProps {
-  seriesList: DisplayedSeries[];
+interface ValueCellsProps extends TableColumns {
   row: TableRow;
 }
 
-export function ValueCells({ seriesList, row: { period, observations } }: ValueCellsProps): ReactElement {
-  const isSingle = seriesList.length === 1;
+export function ValueCells({
+  valueColumns,
+  statusWidth,
+  row: { period, observations },
+}: ValueCellsProps): ReactElement {
   const periodLabel = formatPeriod(period);
   return (
     <>
-      {seriesList.map((series, index) => (
+      {valueColumns.map((column, index) => (
         <ValueCell
-          key={series.key}
-          series={series}
+          key={column.series.key}
+          column={column}
           periodLabel={periodLabel}
           observation={observations[index] ?? null}
-          showsStatus={!isSingle}
+          showsStatus={statusWidth === null}
         />
       ))}
-      {isSingle && observations[0] && <StatusCell observation={observations[0]} />}
+      {statusWidth !== null && observations[0] && <StatusCell observation={observations[0]} width={statusWidth} />}
     </>
   );
 }
