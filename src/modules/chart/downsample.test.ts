@@ -2,7 +2,8 @@ import { extent, range, rollups } from "d3-array";
 import * as fc from "fast-check";
 import { selectColumnExtremes, selectSteps } from "./downsample";
 
-const buildSegment = (values) => ({ days: range(values.length), observations: values.map((value) => ({ value })) });
+const getBusinessDay = (index) => index + 2 * Math.floor(index / 5);
+const buildSegment = (values) => ({ days: range(values.length).map(getBusinessDay), values });
 
 it("reduces a pixel column to its minimum and maximum in time order, between the segment's ends", () => {
   expect(selectColumnExtremes(buildSegment([5, 6, 9, 4, 1, 3, 5]), 0, 0.1)).toEqual([0, 2, 4, 6]);
@@ -15,7 +16,7 @@ it("keeps the minimum and maximum of every pixel column", () => {
       rollups(
         indices,
         (columnIndices) => extent(columnIndices, (index) => values[index]),
-        (index) => Math.floor(5.25 + index * pixelsPerDay),
+        (index) => Math.floor(5.25 + getBusinessDay(index) * pixelsPerDay),
       );
 
     const indices = selectColumnExtremes(buildSegment(values), 5.25, pixelsPerDay);

@@ -1,39 +1,36 @@
 import { range } from "d3-array";
+import type { EpochDay } from "./days";
 import type { Segment } from "./trace";
 
+/** Returns the index of the first day from `nextColumnDay` on, or else the last index. */
+function findColumnEnd(days: EpochDay[], startIndex: number, nextColumnDay: EpochDay): number {
+  // A column holds at most one value per day, and in a daily series nearly that many, so the search runs backwards.
+  let endIndex = Math.min(startIndex + nextColumnDay - days[startIndex]!, days.length - 1);
+  while (days[endIndex - 1]! >= nextColumnDay) endIndex--;
+  return Math.max(endIndex, startIndex + 1);
+}
+
 /** Returns the ascending indices of the segment's two ends and of each pixel column's minimum and maximum. */
-export function selectColumnExtremes({ days, observations }: Segment, xOrigin: number, pixelsPerDay: number): number[] {
+export function selectColumnExtremes({ days, values }: Segment, xOrigin: number, pixelsPerDay: number): number[] {
   const lastIndex = days.length - 1;
   const indices = [0];
 
-  let index = 1;
-  while (index < lastIndex) {
-    const column = Math.floor(xOrigin + days[index]! * pixelsPerDay);
-    const nextColumnDay = Math.ceil((column + 1 - xOrigin) / pixelsPerDay);
-    let minIndex = index;
-    let maxIndex = index;
-    let minValue = observations[index]!.value;
-    let maxValue = minValue;
-    for (index++; index < lastIndex && days[index]! < nextColumnDay; index++) {
-      const { value } = observations[index]!;
-      if (value < minValue) {
-        minValue = value;
-        minIndex = index;
-      } else if (value > maxValue) {
-        maxValue = value;
-        maxIndex = index;
-      }
-    }
+  let startIndex = 1;
+  while (startIndex < lastIndex) {
+    const column = Math.floor(xOrigin + days[startIndex]! * pixelsPerDay);
+    const endIndex = findColumnEnd(days, startIndex, Math.ceil((column + 1 - xOrigin) / pixelsPerDay));
+    const columnValues = values.slice(startIndex, endIndex);
+    const minIndex = startIndex + columnValues.indexOf(Math.min(...columnValues));
+    const maxIndex = startIndex + columnValues.indexOf(Math.max(...columnValues));
     if (minIndex === maxIndex) indices.push(minIndex);
     else indices.push(Math.min(minIndex, maxIndex), Math.max(minIndex, maxIndex));
+    startIndex = endIndex;
   }
   if (lastIndex > 0) indices.push(lastIndex);
   return indices;
 }
 
 /** Returns the indices that draw a step line without loss: its two ends and every change. */
-export function selectSteps({ observations }: Segment): number[] {
-  return range(observations.length).filter(
-    (index) => index === observations.length - 1 || observations[index]?.value !== observations[index - 1]?.value,
-  );
+export function selectSteps({ values }: Segment): number[] {
+  return range(values.length).filter((index) => index === values.length - 1 || values[index] !== values[index - 1]);
 }

@@ -3,10 +3,10 @@ import { scaleLinear, type ScaleLinear } from "d3-scale";
 import type { SeriesRef } from "../api/types";
 import type { DecimalSeparator } from "../format/number";
 import { countUnits, getComparableUnit } from "../series/units";
+import { estimateTextWidth } from "../svg/textWidth";
 import { PERIOD_DAY_COUNTS, type EpochDay } from "./days";
 import type { ChartModel, SeriesTrace } from "./model";
 import { buildBarsShape, buildLineShape, type BarsShape, type LineShape, type Scales } from "./shapes";
-import { estimateTextWidth } from "./textWidth";
 import { buildTimeTicks, type TimeTick } from "./timeTicks";
 import { buildValueTicks, type AmountExtent, type ValueTick } from "./valueTicks";
 
@@ -92,8 +92,8 @@ function getAmountExtent(traces: SeriesTrace[], includesZero: boolean): AmountEx
 }
 
 function getDayDomain(traces: SeriesTrace[], isBarChart: boolean): [EpochDay, EpochDay] {
-  const segmentEnds = traces.flatMap(({ segments }) => segments.flatMap(({ days }) => [days[0]!, days.at(-1)!]));
-  const [firstDay = 0, lastDay = 0] = extent(segmentEnds);
+  const traceEnds = traces.flatMap(({ segments }) => [segments[0]?.days[0], segments.at(-1)?.days.at(-1)]);
+  const [firstDay = 0, lastDay = 0] = extent(traceEnds, (day) => day);
   const paddingDays = isBarChart ? PERIOD_DAY_COUNTS.A / 2 : 0;
   return [firstDay - paddingDays, lastDay + paddingDays];
 }

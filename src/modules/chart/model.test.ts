@@ -7,24 +7,23 @@ const DEPOSIT_RATE = { key: "FM.B.U2.EUR.4F.KR.DFR.LEV", isEventSeries: true, is
 const FIXED_RATE = { ...DEPOSIT_RATE, key: "FM.B.U2.EUR.4F.KR.MRR_FR.LEV" };
 
 const getSegments = (series, range) => buildChartModel(buildChartData([series], range)).traces[0].segments;
-const getSegmentPeriods = (series, range) =>
-  getSegments(series, range).map(({ observations }) => observations.map(({ period }) => period));
-const getSegmentValues = (series) =>
-  getSegments(series).map(({ observations, isProjection }) => [isProjection, observations.map(({ value }) => value)]);
+const getSegmentDates = (series, range) => getSegments(series, range).map(({ days }) => days.map(fromEpochDay));
+const getSegmentValues = (series) => getSegments(series).map(({ values }) => values);
+const getProjectionParts = (series) => getSegments(series).map(({ values, isProjection }) => [isProjection, values]);
 
 describe("gaps", () => {
   it("breaks a line at a null", () => {
     const series = buildSeries({ "2024-01": 1.1, "2024-02": null, "2024-03": 1.12, "2024-04": null });
 
-    expect(getSegmentPeriods(series)).toEqual([["2024-01"], ["2024-03"]]);
+    expect(getSegmentValues(series)).toEqual([[1.1], [1.12]]);
   });
 
   it("breaks a monthly line at absent months", () => {
     const series = buildSeries({ "2024-01": 1, "2024-02": 2, "2024-05": 3, "2024-06": 4 });
 
-    expect(getSegmentPeriods(series)).toEqual([
-      ["2024-01", "2024-02"],
-      ["2024-05", "2024-06"],
+    expect(getSegmentValues(series)).toEqual([
+      [1, 2],
+      [3, 4],
     ]);
   });
 
@@ -37,7 +36,7 @@ describe("gaps", () => {
   ])("joins %s to %s, and leaves a gap before %s", (first, second, third) => {
     const series = buildSeries({ [first]: 1, [second]: 2, [third]: 3 });
 
-    expect(getSegmentPeriods(series)).toEqual([[first, second], [third]]);
+    expect(getSegmentValues(series)).toEqual([[1, 2], [3]]);
   });
 
   it("joins Friday to Monday", () => {
@@ -49,7 +48,7 @@ describe("projections", () => {
   it("continues from the last actual value into future periods", () => {
     const series = buildSeries({ "2026-11": 1, "2026-12": 2, "2027-01": 3, "2027-02": 4 });
 
-    expect(getSegmentValues(series)).toEqual([
+    expect(getProjectionParts(series)).toEqual([
       [false, [1, 2]],
       [true, [2, 3, 4]],
     ]);
@@ -59,7 +58,7 @@ describe("projections", () => {
     const series = buildSeries({ "2024-01": 1, "2024-02": 2, "2024-03": 3 });
     series.observations[1].status = "F";
 
-    expect(getSegmentValues(series)).toEqual([
+    expect(getProjectionParts(series)).toEqual([
       [false, [1]],
       [true, [1, 2]],
       [false, [2, 3]],
@@ -71,35 +70,31 @@ describe("event series", () => {
   it("holds the last value until today", () => {
     const series = buildSeries({ "2019-09-18": -0.5, "2022-07-27": 0 }, DEPOSIT_RATE);
 
-    expect(getSegmentPeriods(series)).toEqual([["2019-09-18", "2022-07-27", "2027-01-08"]]);
+    expect(getSegmentDates(series)).toEqual([["2019-09-18", "2022-07-27", "2027-01-08"]]);
   });
 
   it("ends on the day before a null", () => {
     const series = buildSeries({ "2008-07-09": 4.25, "2008-10-15": null }, DEPOSIT_RATE);
 
-    expect(getSegmentPeriods(series)).toEqual([["2008-07-09", "2008-10-14"]]);
+    expect(getSegmentDates(series)).toEqual([["2008-07-09", "2008-10-14"]]);
   });
 
   it("spans a range that has no change with the value in force", () => {
     const series = buildSeries({ "2019-09-18": -0.5, "2022-07-27": 0 }, DEPOSIT_RATE);
 
-    expect(getSegmentPeriods(series, { start: "2020-01-01", end: "2020-12-31" })).toEqual([
-      ["2020-01-01", "2020-12-31"],
-    ]);
+    expect(getSegmentDates(series, { start: "2020-01-01", end: "2020-12-31" })).toEqual([["2020-01-01", "2020-12-31"]]);
   });
 
   it("does not hold a value beyond today", () => {
     const series = buildSeries({ "2022-07-27": 0 }, DEPOSIT_RATE);
 
-    expect(getSegmentPeriods(series, { start: "2026-01-01", end: "2030-01-01" })).toEqual([
-      ["2026-01-01", "2027-01-08"],
-    ]);
+    expect(getSegmentDates(series, { start: "2026-01-01", end: "2030-01-01" })).toEqual([["2026-01-01", "2027-01-08"]]);
   });
 
   it("leaves a gap while the fixed rate did not apply", () => {
     const series = buildSeries({ "2000-06-09": 4.25, "2008-10-15": 3.75 }, FIXED_RATE);
 
-    expect(getSegmentPeriods(series)).toEqual([
+    expect(getSegmentDates(series)).toEqual([
       ["2000-06-09", "2000-06-27"],
       ["2008-10-15", "2027-01-08"],
     ]);
@@ -108,9 +103,7 @@ describe("event series", () => {
   it("ends the fixed rate at its suspension when the range ends inside it", () => {
     const series = buildSeries({ "2000-06-09": 4.25, "2008-10-15": 3.75 }, FIXED_RATE);
 
-    expect(getSegmentPeriods(series, { start: "2000-01-01", end: "2004-01-01" })).toEqual([
-      ["2000-06-09", "2000-06-27"],
-    ]);
+    expect(getSegmentDates(series, { start: "2000-01-01", end: "2004-01-01" })).toEqual([["2000-06-09", "2000-06-27"]]);
   });
 });
 
@@ -132,5 +125,5 @@ describe("timeline", () => {
 it("shows the last year of a discontinued series for 1Y", () => {
   const series = buildSeries({ "2024-12-31": 1.9558, "2025-01-02": 1.9558, "2025-12-31": 1.9558 });
 
-  expect(getSegmentPeriods(series, "1Y").flat()).toEqual(["2025-01-02", "2025-12-31"]);
+  expect(getSegmentDates(series, "1Y").flat()).toEqual(["2025-01-02", "2025-12-31"]);
 });

@@ -1,9 +1,9 @@
 import { bisectLeft, least } from "d3-array";
 import type { Frequency } from "../api/types";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
+import { expandEventSeries } from "../series/eventSeries";
 import { parsePeriod } from "../series/period";
 import { getMaxGapDays, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
-import { expandEventSeries } from "./eventSeries";
 import { createPeriodTable, type PeriodTable } from "./periodTable";
 import { buildTrace, type Trace } from "./trace";
 
@@ -45,7 +45,7 @@ export function buildChartModel({ seriesList, interval, today }: SelectionData):
     const maxGapDays = series.isEventSeries ? Infinity : getMaxGapDays(series.frequency);
     return { series, ...buildTrace(observations, { today, maxGapDays, periodTable }) };
   });
-  const frequencies = seriesList.map((series) => series.frequency);
+  const frequencies = traces.flatMap(({ series, segments }) => (segments.length > 0 ? series.frequency : []));
   const highestFrequency = least(frequencies, (frequency) => PERIOD_DAY_COUNTS[frequency]) ?? "D";
   return {
     traces,

@@ -1,10 +1,11 @@
 import { least } from "d3-array";
 import type { Observation } from "../api/types";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
-import { hasValue, periodStartBisector } from "../series/observations";
+import { getLastDayInForce } from "../series/eventSeries";
+import { hasValue } from "../series/observations";
 import { countDaysBetween, parsePeriod, type IsoDate } from "../series/period";
 import { fromEpochDay, getMaxGapDays, PERIOD_DAY_COUNTS, type EpochDay } from "./days";
-import { getLastDayInForce } from "./eventSeries";
+import { findPeriodIndex } from "./periodSearch";
 
 export interface Readout {
   period: string;
@@ -14,7 +15,7 @@ export interface Readout {
 
 /** Returns the observation that applies on `date`. For a daily series on a Sunday, that is Friday's. */
 function findObservationOn(series: DisplayedSeries, date: IsoDate, today: IsoDate): Observation | null {
-  const index = periodStartBisector.right(series.observations, date) - 1;
+  const index = findPeriodIndex(series.observations, date);
   const observation = series.observations[index];
   if (!observation) return null;
   if (series.isEventSeries) return date <= getLastDayInForce(series, index, today) ? observation : null;
@@ -22,7 +23,7 @@ function findObservationOn(series: DisplayedSeries, date: IsoDate, today: IsoDat
   return ageDays <= (series.frequency === "D" ? getMaxGapDays("D") : 0) ? observation : null;
 }
 
-/** Reads every series at `day`, an entry of the chart's timeline, with one binary search each. */
+/** Reads every series at `day`, an entry of the chart's timeline. */
 export function buildReadout({ seriesList, today }: SelectionData, day: EpochDay): Readout {
   const date = fromEpochDay(day);
   const observations = seriesList.map((series) => findObservationOn(series, date, today));

@@ -1,9 +1,9 @@
 import type { Colors } from "../../theme/colors";
 import { FONT_FAMILIES } from "../../theme/typography";
+import { renderElement, renderText } from "../svg/markup";
+import { truncateToWidth } from "../svg/textWidth";
 import type { ChartLayout, Panel, ValueAxis } from "./layout";
-import { renderElement, renderText } from "./markup";
 import { renderDot } from "./renderShapes";
-import { truncateToWidth } from "./textWidth";
 
 const SWATCH_RADIUS = 3.5;
 const SWATCH_SPACING = 10;

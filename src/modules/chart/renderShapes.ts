@@ -1,4 +1,4 @@
-import { renderElement } from "./markup";
+import { renderElement } from "../svg/markup";
 import type { BarsShape, LineShape, Point } from "./shapes";
 
 const DOT_RADIUS_RATIO = 1.3;

@@ -1,5 +1,4 @@
 import type { ScaleLinear } from "d3-scale";
-import type { EpochDay } from "./days";
 import { selectColumnExtremes, selectSteps } from "./downsample";
 import type { Trace } from "./trace";
 
@@ -40,14 +39,13 @@ export function buildLineShape(trace: Trace, { xScale, yScale }: Scales, isStepp
   // Without a JIT, a call to a d3 scale costs several times more than its arithmetic.
   const [xOrigin, yOrigin] = [xScale(0), yScale(0)];
   const [xSlope, ySlope] = [getSlope(xScale), getSlope(yScale)];
-  const toPoint = (day: EpochDay, value: number): Point => ({
-    x: Math.round((xOrigin + day * xSlope) * STEPS_PER_PIXEL) / STEPS_PER_PIXEL,
-    y: Math.round((yOrigin + value * ySlope) * STEPS_PER_PIXEL) / STEPS_PER_PIXEL,
-  });
   const segments = trace.segments.map((segment) => {
-    const { days, observations, isProjection } = segment;
+    const { days, values, isProjection } = segment;
     const indices = isStepped ? selectSteps(segment) : selectColumnExtremes(segment, xOrigin, xSlope);
-    const points = indices.map((index) => toPoint(days[index]!, observations[index]!.value));
+    const points = indices.map((index) => ({
+      x: Math.round((xOrigin + days[index]! * xSlope) * STEPS_PER_PIXEL) / STEPS_PER_PIXEL,
+      y: Math.round((yOrigin + values[index]! * ySlope) * STEPS_PER_PIXEL) / STEPS_PER_PIXEL,
+    }));
     return { points, isProjection };
   });
   return { kind: "line", isStepped, segments };
@@ -55,8 +53,8 @@ export function buildLineShape(trace: Trace, { xScale, yScale }: Scales, isStepp
 
 export function buildBarsShape(trace: Trace, { xScale, yScale }: Scales, barWidth: number): BarsShape {
   const bars = trace.segments
-    .flatMap(({ days, observations, isProjection }) =>
-      days.map((day, index) => ({ x: xScale(day), y: yScale(observations[index]!.value), isProjection })),
+    .flatMap(({ days, values, isProjection }) =>
+      days.map((day, index) => ({ x: xScale(day), y: yScale(values[index]!), isProjection })),
     )
     // Adjoining segments share a point, which belongs to the earlier one.
     .filter((bar, index, allBars) => bar.x !== allBars[index - 1]?.x);

@@ -1,8 +1,8 @@
 import { scaleLinear } from "d3-scale";
 import type { LatestSeries } from "../api/types";
+import { expandEventSeries } from "../series/eventSeries";
 import type { IsoDate } from "../series/period";
-import { expandEventSeries } from "./eventSeries";
-import { renderSvg } from "./markup";
+import { renderSvg } from "../svg/markup";
 import { createPeriodTable } from "./periodTable";
 import { renderArea, renderLine } from "./renderShapes";
 import { buildLineShape } from "./shapes";

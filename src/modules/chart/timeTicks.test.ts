@@ -2,8 +2,8 @@ import { pairs } from "d3-array";
 import * as fc from "fast-check";
 import { buildChartLayout } from "../../../dev/fixtures/chart";
 import { buildSeries } from "../../../dev/fixtures/series";
+import { estimateTextWidth } from "../svg/textWidth";
 import { fromEpochDay } from "./days";
-import { estimateTextWidth } from "./textWidth";
 
 const getTicks = (firstPeriod, lastPeriod, width) =>
   buildChartLayout([buildSeries({ [firstPeriod]: 1, [lastPeriod]: 2 })], "Max", width).timeTicks;
@@ -42,4 +42,13 @@ it("keeps the labels of any range distinct, apart and inside the chart", () => {
   );
 
   fc.assert(property, { seed: 1 });
+});
+
+it("labels an annual value beside a monthly series that has no value in the range", () => {
+  const { timeTicks } = buildChartLayout(
+    [buildSeries({ 2025: 1 }), buildSeries({ "2020-01": 1 }, { key: "X.M" })],
+    "1Y",
+  );
+
+  expect(timeTicks.map(({ label }) => label)).toEqual(["2025"]);
 });

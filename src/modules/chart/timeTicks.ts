@@ -3,8 +3,8 @@ import type { ScaleLinear } from "d3-scale";
 import type { Frequency } from "../api/types";
 import { formatPeriod } from "../format/date";
 import { parsePeriod } from "../series/period";
+import { estimateTextWidth } from "../svg/textWidth";
 import { fromEpochDay, getPeriodCenter, PERIOD_DAY_COUNTS, toEpochDay, type EpochDay } from "./days";
-import { estimateTextWidth } from "./textWidth";
 
 const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 6, ...[1, 2, 5, 10, 20, 50, 100, 500].map((yearCount) => yearCount * 12)];

@@ -1,13 +1,13 @@
 import type { Observation } from "../api/types";
-import { getProjectionCutoff, isProjection, type ValuedObservation } from "../series/observations";
+import { getProjectionCutoff, isProjection } from "../series/observations";
 import type { IsoDate } from "../series/period";
 import type { EpochDay } from "./days";
 import { findOrAddPeriod, type PeriodTable } from "./periodTable";
 
 /** An unbroken stretch of a line. */
 export interface Segment {
-  observations: ValuedObservation[];
-  /** The position of each observation on the time axis. */
+  values: number[];
+  /** The position of each value on the time axis. */
   days: EpochDay[];
   isProjection: boolean;
 }
@@ -27,17 +27,16 @@ interface TraceOptions {
 }
 
 /** Splits a segment where projections start or end. Each part starts at the last point of the one before. */
-function splitAtProjections(segment: Segment, projectionCutoff: IsoDate): Segment[] {
+function splitAtProjections(segment: Segment, observations: Observation[], projectionCutoff: IsoDate): Segment[] {
   const parts: Segment[] = [];
-  segment.observations.forEach((observation, index) => {
+  observations.forEach((observation, index) => {
     const isProjected = isProjection(observation, projectionCutoff);
     let part = parts.at(-1);
     if (part?.isProjection !== isProjected) {
-      const [observations, days] = [part?.observations.slice(-1) ?? [], part?.days.slice(-1) ?? []];
-      part = { observations, days, isProjection: isProjected };
+      part = { values: part?.values.slice(-1) ?? [], days: part?.days.slice(-1) ?? [], isProjection: isProjected };
       parts.push(part);
     }
-    part.observations.push(observation);
+    part.values.push(segment.values[index]!);
     part.days.push(segment.days[index]!);
   });
   return parts;
@@ -52,6 +51,7 @@ export function buildTrace(observations: Observation[], { today, maxGapDays, per
   const { periods, centers } = periodTable;
   const observationCount = observations.length;
   const days = new Array<EpochDay>(observationCount);
+  const values = new Array<number>(observationCount);
   const segments: Segment[] = [];
   let minValue = Infinity;
   let maxValue = -Infinity;
@@ -74,15 +74,22 @@ export function buildTrace(observations: Observation[], { today, maxGapDays, per
       const day = centers[row]!;
       if (day > lastJoinableDay) break;
       days[index] = day;
+      values[index] = value;
       lastJoinableDay = day + maxGapDays;
       if (status === "F") hasForecast = true;
       if (value < minValue) minValue = value;
       if (value > maxValue) maxValue = value;
     }
-    const values = observations.slice(startIndex, index) as ValuedObservation[];
-    const segment = { observations: values, days: days.slice(startIndex, index), isProjection: false };
-    const hasProjection = hasForecast || isProjection(values.at(-1)!, projectionCutoff);
-    segments.push(...(hasProjection ? splitAtProjections(segment, projectionCutoff) : [segment]));
+    const segment = {
+      values: values.slice(startIndex, index),
+      days: days.slice(startIndex, index),
+      isProjection: false,
+    };
+    if (hasForecast || isProjection(observations[index - 1]!, projectionCutoff)) {
+      segments.push(...splitAtProjections(segment, observations.slice(startIndex, index), projectionCutoff));
+    } else {
+      segments.push(segment);
+    }
   }
   return { segments, minValue, maxValue };
 }

@@ -13,3 +13,12 @@ it.each([
 
   expect(getKeyFigures(request.data.seriesList[0], request).change).toEqual(expected);
 });
+
+it.each([
+  ["is still in force", { "2008-10-08": 4.25 }, "from 8 Oct 2008"],
+  ["has ended", { "2008-10-08": 4.25, "2008-10-15": null }, "8 Oct 2008 – 14 Oct 2008"],
+])("dates the latest rate of an event series that %s", (_, valueByPeriod, expected) => {
+  const request = buildExportRequest([buildCountrySeries("U2", valueByPeriod, { isEventSeries: true })]);
+
+  expect(getKeyFigures(request.data.seriesList[0], request).latest.detail).toBe(expected);
+});

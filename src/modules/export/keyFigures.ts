@@ -1,8 +1,10 @@
 import { findExtremes } from "../chart/extremes";
 import { describePeriod, formatPeriod } from "../format/date";
 import { formatAbsoluteChange, formatFigure } from "../format/figure";
+import { describeRange } from "../selection/range";
 import type { DisplayedSeries } from "../selection/selectionData";
 import { computeChange } from "../series/change";
+import { getLastDayInForce } from "../series/eventSeries";
 import { findLatestPair, hasValue, type LatestPair, type ValuedObservation } from "../series/observations";
 import type { IsoDate } from "../series/period";
 import { getNotableStatusLabel } from "../series/status";
@@ -37,17 +39,33 @@ function findLastPairInRange({ observations, history }: DisplayedSeries, today: 
   return { ...pair, previous: history.slice(0, history.indexOf(pair.latest)).findLast(hasValue) ?? null };
 }
 
+/** A rate that no longer applies also gets its last day, so that it does not read as the current one. */
+function describeLatestPeriod(series: DisplayedSeries, latest: ValuedObservation, today: IsoDate): string {
+  if (!series.isEventSeries) return formatPeriod(latest.period);
+  const end = getLastDayInForce({ ...series, observations: series.history }, series.history.indexOf(latest), today);
+  return end < today ? describeRange({ start: latest.period, end }) : describePeriod(series, latest);
+}
+
 /** Formats the key figures of the range. */
 export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): Record<KeyFigureName, KeyFigure> {
   const { data, decimalSeparator } = request;
   const pair = findLastPairInRange(series, data.today);
   const extremes = findExtremes(series.observations, data.today);
 
-  function describeObservation(observation: ValuedObservation | undefined, status?: string | null): KeyFigure {
+  function describeExtreme(observation: ValuedObservation | undefined): KeyFigure {
     if (!observation) return NO_FIGURE;
-    const period = describePeriod(series, observation);
     return {
       text: formatFigure(observation.value, series, decimalSeparator),
+      detail: describePeriod(series, observation),
+    };
+  }
+
+  function describeLatest(): KeyFigure {
+    if (!pair) return NO_FIGURE;
+    const period = describeLatestPeriod(series, pair.latest, data.today);
+    const status = getNotableStatusLabel(pair.latest);
+    return {
+      text: formatFigure(pair.latest.value, series, decimalSeparator),
       detail: status ? `${period}, ${status.toLowerCase()}` : period,
     };
   }
@@ -63,9 +81,9 @@ export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): 
   }
 
   return {
-    latest: describeObservation(pair?.latest, pair && getNotableStatusLabel(pair.latest)),
+    latest: describeLatest(),
     change: describeChange(),
-    low: describeObservation(extremes?.low),
-    high: describeObservation(extremes?.high),
+    low: describeExtreme(extremes?.low),
+    high: describeExtreme(extremes?.high),
   };
 }

@@ -1,5 +1,5 @@
 import { range, sum } from "d3-array";
-import { estimateTextWidth } from "../chart/textWidth";
+import { estimateTextWidth } from "../svg/textWidth";
 
 /** Breaks `text` between words. A word wider than `maxWidth` gets a line of its own. */
 export function wrapText(text: string, maxWidth: number, fontSize: number): string[] {

@@ -68,8 +68,8 @@ it("attributes transformed figures to the app", async () => {
 });
 
 it.each([
-  [15_000, false],
-  [15_001, true],
+  [10_000, false],
+  [10_001, true],
 ])("reports two series of %i observations as exceeding the limit: %p", (length, expected) => {
   const series = { observations: Array.from({ length }) };
 

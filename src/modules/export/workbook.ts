@@ -1,4 +1,4 @@
-import { sum } from "d3-array";
+import { max, sum } from "d3-array";
 import writeXlsxFile, { type Cell, type Row } from "write-excel-file/universal-single-thread";
 import { LIGHT_COLORS } from "../../theme/colors";
 import type { Observation } from "../api/types";
@@ -16,14 +16,16 @@ import {
 } from "./captions";
 import type { ExportRequest } from "./exportRequest";
 
-/** The library blocks the JavaScript thread. This many observations take it a few seconds without a JIT. */
-export const MAX_WORKBOOK_OBSERVATION_COUNT = 30_000;
+/** The library blocks the JavaScript thread. This many cells take it 2 to 3 seconds without a JIT. */
+export const MAX_WORKBOOK_CELL_COUNT = 30_000;
 
 const COLUMN_WIDTHS = { period: 14, series: 26, notes: 100 };
 const HEADER_STYLE = { backgroundColor: LIGHT_COLORS.surfaceMuted, alignVertical: "top", wrap: true } as const;
 
 export function exceedsWorkbookLimit({ seriesList }: SelectionData): boolean {
-  return sum(seriesList, ({ observations }) => observations.length) > MAX_WORKBOOK_OBSERVATION_COUNT;
+  const columnLengths = seriesList.map(({ observations }) => observations.length);
+  const periodColumnLength = max(columnLengths) ?? 0;
+  return periodColumnLength + sum(columnLengths) > MAX_WORKBOOK_CELL_COUNT;
 }
 
 function buildHeaderRows({ data, origin }: ExportRequest): Row[] {

@@ -176,3 +176,10 @@ describe("the ranking", () => {
     expect(buildRankingOf({ DE: 0, FR: 0 })[0].bar).toEqual({ offset: 0, length: 0 });
   });
 });
+
+it("names the mapped indicator when the selection's title also names another", () => {
+  const overridesByArea = { U2: { key: "HICP.M.U2.N.XEF000.4D0.ANR" } };
+  const data = buildData({ U2: { 2026: 1 }, DE: { 2026: 2 }, FR: { 2026: 3 } }, { overridesByArea });
+
+  expect(getMapCaption(data, null)).toBe("Inflation · % year on year · 2 EU countries · latest, 2026");
+});

@@ -5,6 +5,8 @@ import { roundToDecimals } from "../format/number";
 import { joinParts } from "../format/text";
 import type { SelectionData } from "../selection/selectionData";
 import { EU_COUNTRIES, type Country } from "../series/countries";
+import { countDistinct } from "../series/seriesList";
+import { getIndicatorTitle } from "../series/titles";
 import { buildQuantileClasses, type ValueClass } from "./classes";
 import { findMapValues, type MapValues } from "./mapValues";
 import { buildRanking, type RankingRow } from "./ranking";
@@ -33,11 +35,13 @@ export function buildChoropleth(data: SelectionData, mapPeriod: string | null): 
   const classes = buildQuantileClasses(
     countries.map(({ observation }) => roundToDecimals(observation.value, decimals)),
   );
+  // The title of a selection with several indicators does not say which one is mapped.
+  const indicator = countDistinct(data.seriesList, getIndicatorTitle) > 1 && getIndicatorTitle(format);
   const periodPrefix = periodKind === "past" ? "" : `${periodKind}, `;
   return {
     period,
     periodKind,
-    caption: joinParts(baseUnit, `${countryCount} EU countries`, periodPrefix + formatPeriod(period)),
+    caption: joinParts(indicator, baseUnit, `${countryCount} EU countries`, periodPrefix + formatPeriod(period)),
     format,
     classes,
     ranking: buildRanking(values, classes, decimals),

@@ -1,6 +1,6 @@
 import { geoPath } from "d3-geo";
 import type { MultiPolygon } from "geojson";
-import { renderElement } from "../chart/markup";
+import { renderElement } from "../svg/markup";
 import type { MapDrawing, MapShape } from "./drawing";
 import { DRAWING_SIZE, PROJECTION } from "./geometry";
 

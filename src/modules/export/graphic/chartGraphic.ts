@@ -1,14 +1,14 @@
 import { LIGHT_COLORS } from "../../../theme/colors";
-import { renderElement, renderSvg, renderText } from "../../chart/markup";
 import { renderChart, type ChartImage } from "../../chart/renderChart";
 import { renderDot } from "../../chart/renderShapes";
 import { assignSeriesColors } from "../../chart/seriesColors";
-import { estimateTextWidth } from "../../chart/textWidth";
 import { FREQUENCY_LABELS } from "../../format/date";
 import { joinParts } from "../../format/text";
 import type { DisplayedSeries, SelectionData } from "../../selection/selectionData";
 import { getProjectionCutoff, hasValue, isProjection } from "../../series/observations";
 import { findSharedValue } from "../../series/seriesList";
+import { renderElement, renderSvg, renderText } from "../../svg/markup";
+import { estimateTextWidth } from "../../svg/textWidth";
 import { describePeriods } from "../captions";
 import type { ExportRequest } from "../exportRequest";
 import { getKeyFigureLabels, getKeyFigures, KEY_FIGURE_NAMES } from "../keyFigures";

@@ -1,8 +1,6 @@
 import { groups } from "d3-array";
 import { LIGHT_COLORS } from "../../../theme/colors";
-import { renderElement, renderSvg, renderText } from "../../chart/markup";
 import type { ChartImage } from "../../chart/renderChart";
-import { estimateTextWidth } from "../../chart/textWidth";
 import { formatPeriod } from "../../format/date";
 import { formatFigure } from "../../format/figure";
 import type { DecimalSeparator } from "../../format/number";
@@ -11,6 +9,8 @@ import { buildMapDrawing } from "../../map/drawing";
 import { buildLegend, getClassColor, type LegendEntry } from "../../map/legend";
 import { renderMapSvg } from "../../map/mapSvg";
 import type { RankingRow } from "../../map/ranking";
+import { renderElement, renderSvg, renderText } from "../../svg/markup";
+import { estimateTextWidth } from "../../svg/textWidth";
 import type { ExportRequest } from "../exportRequest";
 import { SVG_TEXT_STYLES } from "./svgText";
 import type { Graphic } from "./types";

@@ -1,6 +1,5 @@
 import { groups, max, range, sum } from "d3-array";
 import type { Observation } from "../../api/types";
-import { estimateTextWidth } from "../../chart/textWidth";
 import { formatCount } from "../../format/count";
 import { formatPeriod } from "../../format/date";
 import { formatNumber, type DecimalSeparator } from "../../format/number";
@@ -8,6 +7,7 @@ import { joinParts } from "../../format/text";
 import type { DisplayedSeries } from "../../selection/selectionData";
 import { buildTableRows, type TableRow } from "../../selection/tableRows";
 import { getStatusLabel } from "../../series/status";
+import { estimateTextWidth } from "../../svg/textWidth";
 import { describeStatusMarks, getStatusMark } from "../captions";
 import { splitToFitWidth } from "../layout";
 import type { Section } from "./pagination";

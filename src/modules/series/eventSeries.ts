@@ -1,6 +1,6 @@
 import type { Observation, Series } from "../api/types";
-import { getSuspension, hasValue } from "../series/observations";
-import { addToDate, type DateInterval, type IsoDate } from "../series/period";
+import { getSuspension, hasValue } from "./observations";
+import { addToDate, type DateInterval, type IsoDate } from "./period";
 
 type EventSeries = Omit<Series, "datasetName" | "updatedAt">;
 
