@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useId, useMemo } from "react";
 import { AppState } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -44,13 +44,16 @@ function useSubscription(route: Route, ids: string[]): void {
 /** Loads on focus, on return from the background and when the connection changes. */
 function useAutomaticLoad(route: Route, ids: string[], isStale: boolean, hasSupersededEntry: boolean): void {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
+  // `useIsFocused` would re-render the whole screen in the frame in which another one covers or reveals it.
+  const navigation = useNavigation();
   const isOnline = useAppSelector((state) => state.network.isOnline);
   const loadIfFocused = useCallback(() => {
-    if (isFocused) void dispatch(loadResources(route, ids));
-  }, [dispatch, isFocused, route, ids]);
+    if (navigation.isFocused()) void dispatch(loadResources(route, ids));
+  }, [dispatch, navigation, route, ids]);
 
   useEffect(loadIfFocused, [loadIfFocused, isOnline, hasSupersededEntry]);
+
+  useEffect(() => navigation.addListener("focus", loadIfFocused), [navigation, loadIfFocused]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (status) => {

@@ -8,7 +8,10 @@ import { useSearch } from "./useSearch";
 const mockRequests = [];
 let mockIsFocused = true;
 
-jest.mock("@react-navigation/native", () => ({ useIsFocused: () => mockIsFocused }));
+jest.mock("@react-navigation/native", () => {
+  const navigation = { isFocused: () => mockIsFocused, addListener: () => () => {} };
+  return { useIsFocused: navigation.isFocused, useNavigation: () => navigation };
+});
 jest.mock("../../modules/api/client", () => ({
   ...jest.requireActual("../../modules/api/client"),
   createApiClient: () => ({
