@@ -51,12 +51,14 @@ describe("units", () => {
     expect(lastHeights).toEqual([9, 9]);
   });
 
-  it("gives the domestic currency of each country its own axis", () => {
+  it("gives each domestic currency its own axis", () => {
     const amount = { unit: "Domestic currency", currency: "XDC" };
-    const { panels } = buildChartLayout(["DE", "HU"].map((code) => buildCountrySeries(code, { 2024: 1 }, amount)));
+    const { panels } = buildChartLayout(
+      ["DE", "HU", "FR"].map((code) => buildCountrySeries(code, { 2024: 1 }, amount)),
+    );
 
     expect(panels[0].axes.map(({ unit }) => unit)).toEqual([
-      "Germany · Domestic currency",
+      "Euro countries · Domestic currency",
       "Hungary · Domestic currency",
     ]);
   });

@@ -2,7 +2,7 @@ import { extent, groups, max } from "d3-array";
 import { scaleLinear, type ScaleLinear } from "d3-scale";
 import type { SeriesRef } from "../api/types";
 import type { DecimalSeparator } from "../format/number";
-import { countUnits, getComparableUnit } from "../series/units";
+import { countUnits, getAxisUnit } from "../series/units";
 import { estimateTextWidth } from "../svg/textWidth";
 import { PERIOD_DAY_COUNTS, type EpochDay } from "./days";
 import type { ChartModel, SeriesTrace } from "./model";
@@ -77,7 +77,7 @@ export function fitPanelHeight(seriesList: SeriesRef[], totalHeight: number): nu
 
 function groupIntoPanels(traces: SeriesTrace[]): UnitGroup[][] {
   const visibleTraces = traces.filter((trace) => trace.segments.length > 0);
-  const unitGroups = groups(visibleTraces, (trace) => getComparableUnit(trace.series));
+  const unitGroups = groups(visibleTraces, (trace) => getAxisUnit(trace.series));
   if (unitGroups.length === 0) return [];
   return [unitGroups.slice(0, AXES_IN_FIRST_PANEL), ...unitGroups.slice(AXES_IN_FIRST_PANEL).map((group) => [group])];
 }

@@ -22,10 +22,10 @@ it("picks the euro area, the highest and the lowest of more than six series", ()
   expect(getColors(SEVEN_SERIES, null)).toEqual({ U2: "orange", EE: "blue", FR: "green" });
 });
 
-it("does not rank amounts in different domestic currencies", () => {
+it("ranks amounts in domestic currency within each currency", () => {
   const data = buildData({ AT: 3, BE: 4, DE: 9, ES: 6, FI: 2, FR: 8, HU: 900 }, { currency: "XDC" });
 
-  expect(Object.keys(getColors(data, null))).toEqual(["AT", "BE", "DE", "ES", "FI", "FR"]);
+  expect(Object.keys(getColors(data, null))).toEqual(["DE", "FI", "HU"]);
 });
 
 it("keeps the other colours when a pick is cleared", () => {

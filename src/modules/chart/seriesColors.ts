@@ -3,7 +3,7 @@ import type { Colors } from "../../theme/colors";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
 import { EURO_AREA_CODES } from "../series/countries";
 import { findLatestPair } from "../series/observations";
-import { getComparableUnit } from "../series/units";
+import { getAxisUnit } from "../series/units";
 
 export const MAX_COLORED_SERIES_COUNT = 6;
 
@@ -19,7 +19,7 @@ function getDefaultPicks({ seriesList, today }: SelectionData): string[] {
   const getLatestAmount = ({ observations, unitMultiplier }: DisplayedSeries): number =>
     (findLatestPair(observations, today)?.latest.value ?? NaN) * 10 ** unitMultiplier;
   const [euroArea] = EURO_AREA_CODES.flatMap((code) => seriesList.filter((series) => series.area?.code === code));
-  const extremes = groups(seriesList, getComparableUnit).flatMap(([, unitSeries]) => [
+  const extremes = groups(seriesList, getAxisUnit).flatMap(([, unitSeries]) => [
     greatest(unitSeries, getLatestAmount),
     least(unitSeries, getLatestAmount),
   ]);

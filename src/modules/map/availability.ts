@@ -1,11 +1,9 @@
 import type { SeriesDimension, SeriesRef } from "../api/types";
-import { findEuCountry } from "../series/countries";
+import { findEuCountry, NON_EURO_COUNTRY_CODES } from "../series/countries";
 import { findDimension } from "../series/dimensions";
 import { countDistinct } from "../series/seriesList";
 import { isInDomesticCurrency } from "../series/units";
 import { countAreas, pickMapSeries, type AreaSeries } from "./mapSeries";
-
-const NON_EURO_COUNTRY_CODES = ["CZ", "DK", "HU", "PL", "RO", "SE"];
 
 function isEuCountrySeries({ dimensions }: SeriesRef): boolean {
   return dimensions.some(({ isGeography, code }) => isGeography && findEuCountry(code));

@@ -42,6 +42,8 @@ export const EU_COUNTRIES: Country[] = COUNTRY_ROWS.map(([code, alpha3Code, name
 /** The changing composition first, then the fixed compositions from newest to oldest. */
 export const EURO_AREA_CODES = ["U2", "I10", "I9", "I8"];
 
+export const NON_EURO_COUNTRY_CODES = ["CZ", "DK", "HU", "PL", "RO", "SE"];
+
 export function findEuCountry(areaCode: string): Country | undefined {
   return EU_COUNTRIES.find(({ code, alpha3Code }) => areaCode === code || areaCode === alpha3Code);
 }

@@ -4,7 +4,7 @@ import type { Transformation } from "../selection/selection";
 import type { DateInterval } from "../series/period";
 import { findOldestFetch } from "../series/seriesList";
 import { getDistinguishingLabels, getIndicatorTitle, getSelectionTitle } from "../series/titles";
-import { getComparableUnit } from "../series/units";
+import { isInDomesticCurrency } from "../series/units";
 import {
   computeDifferences,
   computeIndex,
@@ -36,8 +36,9 @@ function supportsRatios(series: Series): boolean {
 }
 
 function supportsDifference([first, second]: [Series, Series]): boolean {
-  const isSameUnit = getComparableUnit(first) === getComparableUnit(second) && first.unit === second.unit;
-  return isSameUnit && first.frequency === second.frequency;
+  // Even two euro countries can state earlier amounts in their former currencies.
+  const isSameCurrency = !isInDomesticCurrency(first) || first.area?.code === second.area?.code;
+  return first.unit === second.unit && first.frequency === second.frequency && isSameCurrency;
 }
 
 export function isApplicable(transformation: Transformation, seriesList: Series[]): boolean {
