@@ -1,7 +1,8 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
 import { millisecondsInHour } from "date-fns/constants";
 import { buildSeries } from "../../../dev/fixtures/series";
-import { openBasketSeries, pressControl, setUpApp, USD_KEY } from "../../../tests/support/appHarness";
+import { openBasketSeries, openMenuItem, pressControl, setUpApp, USD_KEY } from "../../../tests/support/appHarness";
+import { saveSelectionAs } from "../../../tests/support/savedSelectionSteps";
 import { createAppStore } from "../createStore";
 import { resolveEntries } from "./entries";
 import { loadResources } from "./thunks";
@@ -140,6 +141,18 @@ describe("on screen", () => {
     await app.openLink("eurogauge://series?key=EXR.D.XXX.EUR.SP00.A");
 
     expect(await screen.findByText("No data for this selection.")).toBeOnTheScreen();
+  });
+
+  it("a saved selection shows its figure offline when only its history is cached", async () => {
+    await app.start();
+    await app.openLink(`eurogauge://series?key=${GERMAN_INFLATION_KEY}`);
+    await saveSelectionAs("German inflation");
+    await app.setOnline(false);
+    await app.restart();
+
+    await openMenuItem("Saved selections");
+
+    expect(await screen.findByText("3.2%")).toBeOnTheScreen();
   });
 
   it("a basket row follows a newer figure that the Series view loaded", async () => {
