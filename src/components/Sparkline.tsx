@@ -7,6 +7,9 @@ import { useToday } from "../store/hooks";
 import { useTheme } from "../theme/ThemeContext";
 import { useMeasuredSize } from "./useMeasuredSize";
 
+/** A narrower line shows no trend. */
+const MIN_WIDTH = 20;
+
 interface SparklineProps {
   series: LatestSeries;
   /** Sizes the box that the line fills. */
@@ -19,7 +22,8 @@ export function Sparkline({ series, style }: SparklineProps): ReactElement {
   const gradientId = useId();
   const [{ width, height }, onLayout] = useMeasuredSize();
   const svg = useMemo(
-    () => (width > 0 && height > 0 ? renderSparkline(series, { width, height, color, gradientId, today }) : null),
+    () =>
+      width >= MIN_WIDTH && height > 0 ? renderSparkline(series, { width, height, color, gradientId, today }) : null,
     [series, width, height, color, gradientId, today],
   );
   return (

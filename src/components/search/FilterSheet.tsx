@@ -11,6 +11,7 @@ import {
 } from "../../modules/search/filters";
 import { useSettings } from "../../store/hooks";
 import { SPACING } from "../../theme/metrics";
+import { useLayoutClass } from "../../theme/useLayoutClass";
 import { Button } from "../Button";
 import { Flag } from "../Flag";
 import { OptionRow } from "../OptionRow";
@@ -74,6 +75,7 @@ export function FilterSheet({ filter, onApply, onClose }: FilterSheetProps): Rea
   const [isTall] = useState(options.length > MAX_SHORT_LIST_LENGTH);
   const OptionList = isTall ? SearchableOptionList : ShortOptionList;
   const euCountryIds = getEuCountryIds(filter);
+  const showsCount = useLayoutClass() !== "stacked" && selectedIds.length > 1;
 
   const renderOption = ({ id, label }: FilterOption): ReactElement => (
     <OptionRow
@@ -99,7 +101,7 @@ export function FilterSheet({ filter, onApply, onClose }: FilterSheetProps): Rea
       <View style={styles.buttons}>
         {selectedIds.length > 0 && <Button variant="secondary" label="Clear" onPress={() => setSelectedIds([])} />}
         <Button
-          label={selectedIds.length > 1 ? `Apply ${formatSelectedCount({ kind, selectedIds })}` : "Apply"}
+          label={showsCount ? `Apply ${formatSelectedCount({ kind, selectedIds })}` : "Apply"}
           onPress={() => onApply(selectedIds)}
           style={styles.applyButton}
         />

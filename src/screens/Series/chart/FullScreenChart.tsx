@@ -8,7 +8,7 @@ import { useMeasuredSize } from "../../../components/useMeasuredSize";
 import { fitPanelHeight } from "../../../modules/chart/layout";
 import type { Readout } from "../../../modules/chart/readout";
 import { createStylesHook } from "../../../theme/createStylesHook";
-import { MaxFontScaleContext, CHART_MAX_FONT_SCALE } from "../../../theme/fontScale";
+import { CHART_MAX_FONT_SCALE, MaxFontScaleContext, useFontScale } from "../../../theme/fontScale";
 import { SPACING } from "../../../theme/metrics";
 import { RangePicker } from "../range/RangePicker";
 import type { SeriesViewProps } from "../types";
@@ -20,6 +20,7 @@ import { useLandscapeMode } from "./useLandscapeMode";
 import { useLegend } from "./useLegend";
 
 const MIN_CHART_HEIGHT = 130;
+const MIN_RANGE_PICKER_WIDTH = 300;
 const MIN_LEGEND_COLUMN_WIDTH = 110;
 
 interface FullScreenChartProps extends SeriesViewProps {
@@ -29,11 +30,12 @@ interface FullScreenChartProps extends SeriesViewProps {
 export function FullScreenChart({ viewState, onClose }: FullScreenChartProps): ReactElement {
   const { data, origin, pickedKeys } = viewState;
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = Math.min(useFontScale(), CHART_MAX_FONT_SCALE);
   const [chartArea, onChartAreaLayout] = useMeasuredSize();
   const [readout, setReadout] = useState<Readout | null>(null);
   const legend = useLegend(data, pickedKeys, readout);
-  const maxColumnCount = Math.floor(width / (MIN_LEGEND_COLUMN_WIDTH * Math.min(fontScale, CHART_MAX_FONT_SCALE)));
+  const maxColumnCount = Math.floor(width / (MIN_LEGEND_COLUMN_WIDTH * fontScale));
   useLandscapeMode(onClose);
 
   return (
@@ -58,7 +60,7 @@ export function FullScreenChart({ viewState, onClose }: FullScreenChartProps): R
           />
         </ScrollView>
         <View style={styles.footer}>
-          <View style={styles.rangePicker}>
+          <View style={[styles.rangePicker, { flexBasis: MIN_RANGE_PICKER_WIDTH * fontScale }]}>
             <RangePicker viewState={viewState} />
           </View>
           <SourceNote origin={origin} />
@@ -80,5 +82,5 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.screen,
     rowGap: 6,
   },
-  rangePicker: { flexGrow: 1, flexBasis: 280, maxWidth: 460 },
+  rangePicker: { flexGrow: 1, maxWidth: 460 },
 }));

@@ -12,11 +12,11 @@ it("widens only the column that has long numbers", () => {
 it("shares free width between the value and the status", () => {
   const layout = layoutTable([buildDailySeries(2)], 412, 1);
 
-  expect(layout).toMatchObject({ valueColumns: [{ width: 150 }], statusWidth: 150, totalWidth: 412 });
+  expect(layout).toMatchObject({ valueColumns: [{ width: 145 }], statusWidth: 155, totalWidth: 412 });
 });
 
 it("keeps the value beside the period at 200% text", () => {
-  const layout = layoutTable([buildDailySeries(2)], 300, 2);
+  const layout = layoutTable([buildDailySeries(2)], 280, 2);
 
-  expect(layout).toMatchObject({ periodWidth: 135, valueColumns: [{ width: 165 }] });
+  expect(layout).toMatchObject({ periodWidth: 126, valueColumns: [{ width: 154 }] });
 });

@@ -5,8 +5,8 @@ import { SPACING } from "../../../theme/metrics";
 
 const PERIOD_COLUMN_WIDTHS = { A: 80, H: 84, Q: 84, M: 92, D: 112, W: 128 };
 const MAX_PERIOD_COLUMN_RATIO = 0.45;
-const MIN_VALUE_COLUMN_WIDTH = 98;
-const LONG_LABEL_COLUMN_WIDTH = 124;
+const VALUE_HEADER_WIDTHS = { single: 82, shortLabel: 98, longLabel: 124 };
+const STATUS_COLUMN_WIDTH = 92;
 const LONG_LABEL_LENGTH = 16;
 const DIGIT_WIDTH = 9;
 
@@ -37,11 +37,11 @@ export function layoutTable(seriesList: DisplayedSeries[], viewportWidth: number
   const minWidths = seriesList.map(({ observations, decimals, label }) => {
     const magnitude = max(observations, ({ value }) => Math.abs(value ?? 0)) ?? 0;
     const numberWidth = formatNumber(-magnitude, decimals, "dot").length * DIGIT_WIDTH * fontScale + SPACING.card;
-    const hasLongLabel = !isSingle && label.length > LONG_LABEL_LENGTH;
-    const headerWidth = (hasLongLabel ? LONG_LABEL_COLUMN_WIDTH : MIN_VALUE_COLUMN_WIDTH) * fontScale;
+    const labelKind = label.length > LONG_LABEL_LENGTH ? "longLabel" : "shortLabel";
+    const headerWidth = VALUE_HEADER_WIDTHS[isSingle ? "single" : labelKind] * fontScale;
     return Math.max(numberWidth, Math.min(headerWidth, viewportWidth - periodWidth));
   });
-  if (isSingle) minWidths.push(MIN_VALUE_COLUMN_WIDTH * fontScale);
+  if (isSingle) minWidths.push(STATUS_COLUMN_WIDTH * fontScale);
 
   const freeWidth = Math.max(viewportWidth - periodWidth - sum(minWidths), 0);
   const widths = minWidths.map((width) => width + freeWidth / minWidths.length);
