@@ -64,7 +64,7 @@ for (const [name, apiState, text] of [
   test(`the Series view with an empty cache: ${name}`, async ({ page, setApiState, saveScreenshot }) => {
     await setApiState(apiState);
     await page.goto(`/#series?${INFLATION_QUERY}`);
-    await expect(getVisibleText(page, text)).toBeVisible();
+    await expect(getVisibleText(page, text).first()).toBeVisible();
     await saveScreenshot(`series-${name}`);
   });
 }
