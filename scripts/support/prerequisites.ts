@@ -6,7 +6,8 @@ const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 export function findPython(): string {
   const executable = path.join(SERVER_DIRECTORY, ".venv/bin/python");
-  if (!existsSync(executable)) throw new Error("The server's packages are missing: run `poetry -C server install --compile`.");
+  if (!existsSync(executable))
+    throw new Error("The server's packages are missing: run `poetry -C server install --compile`.");
   return executable;
 }
 
