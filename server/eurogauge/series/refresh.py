@@ -29,7 +29,9 @@ async def load_stored_pattern(context: AppContext, pattern: KeyPattern) -> Store
         return await session.get(StoredPattern, str(pattern))
 
 
-def build_series_row(series: ParsedSeries, stored: StoredSeries | None, fetch: StoredPattern) -> StoredSeries:
+def build_series_row(
+    series: ParsedSeries, stored: StoredSeries | None, pattern_row: StoredPattern
+) -> StoredSeries:
     series_ref = build_series_ref(series)
     stored_history = from_json(stored.observations_json) if stored else []
     history = mark_revisions(series.observations, stored_history)
@@ -40,32 +42,34 @@ def build_series_row(series: ParsedSeries, stored: StoredSeries | None, fetch: S
         series_ref=series_ref.model_dump(),
         dataset_name=series.dataset_name,
         observations_json=to_json(history).decode(),
-        recent_observations=select_recent_observations(history, series_ref, fetch.fetched_at.date()),
-        updated_at=min(filter(None, [earlier_update, fetch.last_modified]), default=None),
-        fetched_at=fetch.fetched_at,
+        recent_observations=select_recent_observations(history, series_ref, pattern_row.fetched_at.date()),
+        updated_at=min(filter(None, [earlier_update, pattern_row.last_modified]), default=None),
+        fetched_at=pattern_row.fetched_at,
     )
 
 
-async def store_histories(context: AppContext, fetch: StoredPattern, parsed: list[ParsedSeries]) -> None:
+async def store_histories(
+    context: AppContext, pattern_row: StoredPattern, parsed: list[ParsedSeries]
+) -> None:
     async with context.create_session.begin() as session:
         await repository.lock_histories(session, parsed[0].dataset_id)
-        stored = await repository.select_series(session, fetch.series_keys, include_history=True)
+        stored = await repository.select_series(session, pattern_row.series_keys, include_history=True)
         # A slow response must not overwrite the response to a later request.
-        newer_keys = {key for key, row in stored.items() if row.fetched_at > fetch.fetched_at}
+        newer_keys = {key for key, row in stored.items() if row.fetched_at > pattern_row.fetched_at}
         rows = [
-            build_series_row(item, stored.get(item.key), fetch)
+            build_series_row(item, stored.get(item.key), pattern_row)
             for item in parsed
             if item.key not in newer_keys
         ]
         await repository.upsert_series(session, rows)
-        await repository.upsert_pattern(session, fetch)
+        await repository.upsert_pattern(session, pattern_row)
 
 
-async def record_fetch(context: AppContext, fetch: StoredPattern, dataset_id: str) -> None:
+async def record_fetch(context: AppContext, pattern_row: StoredPattern, dataset_id: str) -> None:
     async with context.history_write_semaphore, context.create_session.begin() as session:
         await repository.lock_histories(session, dataset_id)
-        await repository.update_fetch_time(session, fetch.series_keys, fetch.fetched_at)
-        await repository.upsert_pattern(session, fetch)
+        await repository.update_fetch_time(session, pattern_row.series_keys, pattern_row.fetched_at)
+        await repository.upsert_pattern(session, pattern_row)
 
 
 async def parse_histories(body: bytes, pattern: KeyPattern) -> list[ParsedSeries]:
@@ -93,23 +97,25 @@ async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
     if is_fresh(context, stored):
         return
     now = datetime.now(UTC)
-    build_fetch = partial(StoredPattern, pattern=str(pattern), fetched_at=now, requested_at=now)
+    build_pattern_row = partial(StoredPattern, pattern=str(pattern), fetched_at=now, requested_at=now)
     try:
         response = await request_history(context, pattern, stored)
         if stored and not response.is_modified:
-            fetch = build_fetch(series_keys=stored.series_keys, last_modified=stored.last_modified)
-            await record_fetch(context, fetch, pattern.dataset_id)
+            pattern_row = build_pattern_row(
+                series_keys=stored.series_keys, last_modified=stored.last_modified
+            )
+            await record_fetch(context, pattern_row, pattern.dataset_id)
             return
         # Parsing waits too, because a parsed history takes several times the memory of its message.
         async with context.history_write_semaphore:
             parsed = await parse_histories(response.body, pattern)
-            fetch = build_fetch(
+            pattern_row = build_pattern_row(
                 series_keys=[item.key for item in parsed], last_modified=response.last_modified
             )
-            await store_histories(context, fetch, parsed)
+            await store_histories(context, pattern_row, parsed)
     except NoDataError:
         # Otherwise one absent key would make every request for its basket wait for the ECB.
-        await record_fetch(context, build_fetch(series_keys=[], last_modified=None), pattern.dataset_id)
+        await record_fetch(context, build_pattern_row(series_keys=[], last_modified=None), pattern.dataset_id)
         raise
 
 
