@@ -38,7 +38,6 @@ router = APIRouter(prefix="/service", route_class=ServiceRoute)
 
 
 @router.get("/dataflow")
-@router.get("/dataflow/all/all/latest")
 def list_dataflows(state: StateDependency) -> Response:
     message = build_dataflow_list(load_dataflows().values(), state.clock())
     return Response(message, media_type=STRUCTURE_MEDIA_TYPE)
