@@ -152,4 +152,10 @@ async def test_refuses_requests_while_the_queue_is_full():
     ecb.may_respond.set()
     await fetches
 
-    assert (await client.fetch_history(USD)).is_modified
+
+async def test_does_not_count_a_finished_request_as_pending():
+    transport = create_transport(httpx.Response(200, text="first"), httpx.Response(200, text="second"))
+    client = create_client(transport, ecb_max_pending_requests=1)
+    await client.fetch_history(USD)
+
+    assert (await client.fetch_history(USD)).body == b"second"

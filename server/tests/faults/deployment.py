@@ -78,10 +78,13 @@ class Deployment:
         )
         return {key: {outcome for result_key, outcome in results if result_key == key} for key in keys}
 
-    async def wait_until_fresh(self, keys):
-        """Return whether every instance serves correct, fresh data within RECOVERY_ATTEMPTS rounds."""
+    async def wait_for_outcome(self, keys, expected_outcome):
+        """Return whether every instance answers with `expected_outcome` within RECOVERY_ATTEMPTS rounds."""
         for _ in range(RECOVERY_ATTEMPTS):
             outcomes = await self.run_clients(keys, client_count=4 * len(keys))
-            if outcomes == {key: {"fresh"} for key in keys}:
+            if outcomes == {key: {expected_outcome} for key in keys}:
                 return True
         return False
+
+    async def wait_until_fresh(self, keys):
+        return await self.wait_for_outcome(keys, "fresh")

@@ -41,12 +41,15 @@ async def test_stored_data_survives_a_failing_ecb(deployment, fault, expected_st
     deployment.set_fault(**fault)
 
     outcomes = await deployment.run_clients(ALL_KEYS)
+    # On a busy machine, every request of the burst can time out with 503 before the fetch ends.
+    has_expected_status = await deployment.wait_for_outcome(NEW_KEYS, expected_status)
     deployment.set_fault()
     # A 404 is remembered until the TTL has passed.
     backdate_stored_rows(deployment.postgres.database_url, minutes=6)
 
     assert merge_outcomes(outcomes, STORED_KEYS) == {"stale"}
     assert merge_outcomes(outcomes, NEW_KEYS) <= {expected_status, 503}
+    assert has_expected_status
     assert await deployment.wait_until_fresh(ALL_KEYS)
 
 
