@@ -34,7 +34,9 @@ def build_series_row(
 ) -> StoredSeries:
     series_ref = build_series_ref(series)
     stored_history = from_json(stored.observations_json) if stored else []
-    history = mark_revisions(series.observations, stored_history)
+    # Values in different units are not comparable. The unit includes the multiplier and the index base.
+    has_same_unit = stored is not None and stored.series_ref["unit"] == series_ref.unit
+    history = mark_revisions(series.observations, stored_history) if has_same_unit else series.observations
     # The Last-Modified of a pattern advances when any of its series changes.
     earlier_update = stored.updated_at if stored and stored_history == history else None
     return StoredSeries(

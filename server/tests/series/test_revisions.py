@@ -53,3 +53,27 @@ async def test_latest_shows_a_revision_that_arrived_with_another_pattern(server,
     series = read_only_series(await get_latest(server, INFLATION))
 
     assert series["latest"] == {"period": "2024-04", "value": 2.2, "status": "A", "revisedFrom": 2.1}
+
+
+@pytest.mark.parametrize(
+    ("earlier_attributes", "later_attributes"),
+    [
+        ({"UNIT": "IX", "UNIT_INDEX_BASE": "2015=100"}, {"UNIT": "IX", "UNIT_INDEX_BASE": "2025=100"}),
+        ({"UNIT": "EUR", "UNIT_MULT": "6"}, {"UNIT": "EUR", "UNIT_MULT": "9"}),
+    ],
+    ids=["index base", "multiplier"],
+)
+async def test_marks_no_revision_when_the_unit_changes(
+    server, ecb, backdate_rows, earlier_attributes, later_attributes
+):
+    key = "HICP.M.U2.N.000000.4D0.INX"
+    ecb.attributes = earlier_attributes
+    ecb.histories[key] = {"2024-04": 126.3}
+    await get_series(server, key)
+    backdate_rows(minutes=6)
+    ecb.attributes = later_attributes
+    ecb.publish_update({key: {"2024-04": 98.1}})
+
+    series = read_only_series(await get_series(server, key))
+
+    assert series["observations"] == [{"period": "2024-04", "value": 98.1, "status": "A"}]
