@@ -30,6 +30,14 @@ class DatasetScope:
         return math.prod(len(codes or dimension.codes) for codes, dimension in pairs)
 
 
+def is_whole_key(key_prefix: KeyPattern, dimensions: list[DimensionWithCodes]) -> bool:
+    """Return whether `key_prefix` has every segment, and its last code is not the start of a longer one."""
+    last_codes = key_prefix.segments[-1]
+    return len(key_prefix.segments) == len(dimensions) and not any(
+        code.id.startswith(last_codes) and code.id not in last_codes for code in dimensions[-1].codes
+    )
+
+
 def build_scope_pattern(
     dataset_id: str,
     dimensions: list[DimensionWithCodes],
@@ -39,9 +47,9 @@ def build_scope_pattern(
     """Return a pattern with a segment for each dimension, which every match of the search matches."""
     patterns = [filters.key_pattern] if filters.key_pattern else []
     if key_prefix:
-        # Until a key has all its segments, its last code may be unfinished.
-        is_whole_key = len(key_prefix.segments) == len(dimensions)
-        patterns.insert(0, key_prefix if is_whole_key else KeyPattern(dataset_id, key_prefix.segments[:-1]))
+        # The ECB matches only whole codes, so a last code that may be unfinished is omitted.
+        leading_pattern = KeyPattern(dataset_id, key_prefix.segments[:-1])
+        patterns.insert(0, key_prefix if is_whole_key(key_prefix, dimensions) else leading_pattern)
     frequency_codes = [code for code, name in FREQUENCY_BY_CODE.items() if name in filters.frequencies]
     codes_by_dimension = {
         FREQUENCY_DIMENSION_ID: tuple(sorted(frequency_codes)),

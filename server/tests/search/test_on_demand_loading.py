@@ -84,6 +84,12 @@ async def test_a_pasted_key_loads_only_its_own_series(server, ecb):
     assert read_data_paths(ecb) == ["/data/LFSI/M.ES.S.UNEHRT.TOTAL0.15_74.F"]
 
 
+async def test_a_key_with_an_unfinished_last_code_loads_its_completions(server):
+    keys = await find_keys(server, query="HICP.M.DE.N.000000.4D0.AN", scheme="all")
+
+    assert keys == ["HICP.M.DE.N.000000.4D0.ANR"]
+
+
 async def test_a_pattern_without_series_is_complete_and_empty(server):
     assert await summarize_search(server, keyPattern="EXR.D.XXX...", scheme="all") == ("complete", 0)
 
