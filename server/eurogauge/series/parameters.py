@@ -35,10 +35,14 @@ def parse_series_keys(text: str) -> list[KeyPattern]:
     return list(dict.fromkeys(map(parse_series_key, keys)))
 
 
+async def find_dimension_counts(session: AsyncSession, patterns: list[KeyPattern]) -> dict[str, int]:
+    stored_counts = await select_dimension_counts(session, {pattern.dataset_id for pattern in patterns})
+    return FEATURED_DIMENSION_COUNTS | stored_counts
+
+
 async def check_segment_counts(session: AsyncSession, patterns: list[KeyPattern]) -> None:
     """For a dataset that is not featured and has no stored structure, the ECB makes this check."""
-    stored_counts = await select_dimension_counts(session, {pattern.dataset_id for pattern in patterns})
-    dimension_counts = FEATURED_DIMENSION_COUNTS | stored_counts
+    dimension_counts = await find_dimension_counts(session, patterns)
     for pattern in patterns:
         if pattern.dataset_id in dimension_counts:
             pattern.check_segment_count(dimension_counts[pattern.dataset_id])

@@ -9,12 +9,13 @@ from pydantic_core import from_json, to_json
 from eurogauge.context import AppContext
 from eurogauge.ecb.client import EcbResponse
 from eurogauge.ecb.data_parser import ParsedSeries, parse_data_message
-from eurogauge.errors import NoDataError
+from eurogauge.errors import NoDataError, RejectedRequestError, UnavailableError
 from eurogauge.keys import KeyPattern
 from eurogauge.metadata.series_ref import build_series_ref
 from eurogauge.series import repository
 from eurogauge.series.history import select_recent_observations
 from eurogauge.series.models import StoredPattern, StoredSeries
+from eurogauge.series.parameters import find_dimension_counts
 from eurogauge.series.revisions import mark_revisions
 from eurogauge.workers import run_parser
 
@@ -92,6 +93,13 @@ async def request_history(
     return await context.ecb.revalidate_history(pattern, stored.last_modified if is_fetched_today else None)
 
 
+async def has_valid_segment_count(context: AppContext, pattern: KeyPattern) -> bool:
+    """Return False also if the dataset's dimension count is unknown."""
+    async with context.create_session() as session:
+        dimension_counts = await find_dimension_counts(session, [pattern])
+    return dimension_counts.get(pattern.dataset_id) == len(pattern.segments)
+
+
 async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
     """No database connection is held during the upstream request."""
     stored = await load_stored_pattern(context, pattern)
@@ -118,6 +126,10 @@ async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
     except NoDataError:
         # Otherwise one absent key would make every request for its basket wait for the ECB.
         await record_fetch(context, build_pattern_row(series_keys=[], last_modified=None), pattern.dataset_id)
+        raise
+    except RejectedRequestError as error:
+        if await has_valid_segment_count(context, pattern):
+            raise UnavailableError("the ECB answered a valid key with 400") from error
         raise
 
 

@@ -158,6 +158,21 @@ async def test_answers_422_with_the_key_that_the_ecb_rejects(server, ecb):
     assert response.json()["detail"].startswith("key 'YC.B.U2'")
 
 
+async def test_answers_503_when_the_ecb_rejects_a_valid_key(server, ecb):
+    ecb.fault = httpx.Response(400)
+
+    assert (await get_series(server, USD)).status_code == 503
+
+
+async def test_latest_reports_a_rejected_valid_key_as_unavailable(server, ecb):
+    await get_series(server, GBP)
+    ecb.fault = httpx.Response(400)
+
+    response = await get_latest(server, GBP, USD)
+
+    assert response.json()["failures"] == [{"key": USD, "reason": "unavailable"}]
+
+
 async def test_remembers_an_absent_key(server, ecb):
     await get_series(server, ABSENT_KEY)
 
