@@ -28,6 +28,8 @@ class Settings(BaseSettings):
     # Leaves time to build the responses of all the requests that waited for one fetch.
     fetch_wait_seconds: PositiveFloat = 10
     revalidation_wait_seconds: PositiveFloat = 2
+    # Below the 15 s after which the app refetches a stale response.
+    revalidation_backoff_seconds: NonNegativeFloat = 10
 
     # A search that needs a larger or slower listing asks for narrower filters.
     listing_max_series: PositiveInt = 10_000

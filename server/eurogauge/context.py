@@ -12,6 +12,7 @@ from eurogauge.database import SessionFactory, create_database_engine, create_se
 from eurogauge.ecb.client import EcbClient
 from eurogauge.ecb.pacer import BackgroundPacer
 from eurogauge.search.polled_loads import PolledLoads
+from eurogauge.series.backoff import RevalidationBackoff
 from eurogauge.shared_tasks import SharedTasks
 from eurogauge.workers import limit_worker_count
 
@@ -30,6 +31,7 @@ class AppContext:
     pacer: BackgroundPacer
     tasks: SharedTasks
     polled_loads: PolledLoads
+    revalidation_backoff: RevalidationBackoff
     history_write_semaphore: asyncio.Semaphore
 
 
@@ -56,6 +58,7 @@ async def open_context(
             pacer=BackgroundPacer(settings.ecb_background_interval_seconds),
             tasks=tasks,
             polled_loads=PolledLoads(tasks),
+            revalidation_backoff=RevalidationBackoff(settings.revalidation_backoff_seconds),
             history_write_semaphore=asyncio.Semaphore(MAX_HISTORY_WRITERS),
         )
 

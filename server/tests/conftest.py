@@ -22,6 +22,7 @@ TEST_SETTINGS = {
     "ecb_api_url": "http://127.0.0.1/service",
     "ecb_background_interval_seconds": 0,
     "ecb_retry_delay_seconds": 0,
+    "revalidation_backoff_seconds": 0,
     "scheduler_enabled": False,
     # Long enough never to elapse on a busy machine.
     "fetch_wait_seconds": 60,

@@ -9,7 +9,7 @@ from pydantic_core import from_json, to_json
 from eurogauge.context import AppContext
 from eurogauge.ecb.client import EcbResponse
 from eurogauge.ecb.data_parser import ParsedSeries, parse_data_message
-from eurogauge.errors import NoDataError, RejectedRequestError, UnavailableError
+from eurogauge.errors import EurogaugeError, NoDataError, RejectedRequestError, UnavailableError
 from eurogauge.keys import KeyPattern
 from eurogauge.metadata.series_ref import build_series_ref
 from eurogauge.series import repository
@@ -100,12 +100,10 @@ async def has_valid_segment_count(context: AppContext, pattern: KeyPattern) -> b
     return dimension_counts.get(pattern.dataset_id) == len(pattern.segments)
 
 
-async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
+async def fetch_and_store_pattern(
+    context: AppContext, pattern: KeyPattern, stored: StoredPattern | None
+) -> None:
     """No database connection is held during the upstream request."""
-    stored = await load_stored_pattern(context, pattern)
-    # Another task or instance may have stored the pattern since the caller looked.
-    if is_fresh(context, stored):
-        return
     now = datetime.now(UTC)
     build_pattern_row = partial(StoredPattern, pattern=str(pattern), fetched_at=now, requested_at=now)
     try:
@@ -130,6 +128,19 @@ async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
     except RejectedRequestError as error:
         if await has_valid_segment_count(context, pattern):
             raise UnavailableError("the ECB answered a valid key with 400") from error
+        raise
+
+
+async def refresh_pattern(context: AppContext, pattern: KeyPattern) -> None:
+    stored = await load_stored_pattern(context, pattern)
+    # Another task or instance may have stored the pattern since the caller looked.
+    if is_fresh(context, stored):
+        return
+    try:
+        await fetch_and_store_pattern(context, pattern, stored)
+    except EurogaugeError as error:
+        if stored:
+            context.revalidation_backoff.record_error(stored.pattern, error)
         raise
 
 

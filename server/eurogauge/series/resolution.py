@@ -86,17 +86,15 @@ async def refresh_expired_patterns(
     revalidation_timeout = min(fetch_timeout, context.settings.revalidation_wait_seconds)
     # The short wait applies only if there are stored figures to answer with.
     revalidated_names = set(stored) if any(row.series_keys for row in stored.values()) else set()
-    tasks = {
-        name: start_refresh(context, pattern)
-        for name, pattern in patterns.items()
-        if not is_fresh(context, stored.get(name))
-    }
+    due_names = [name for name in patterns if not is_fresh(context, stored.get(name))]
+    recent_errors = {name: context.revalidation_backoff.get_error(name) for name in due_names}
+    tasks = {name: start_refresh(context, patterns[name]) for name in due_names if not recent_errors[name]}
     waits = [
         asyncio.wait([task], timeout=revalidation_timeout if name in revalidated_names else fetch_timeout)
         for name, task in tasks.items()
     ]
     await asyncio.gather(*waits)
-    return {name: get_refresh_error(task) for name, task in tasks.items()}
+    return recent_errors | {name: get_refresh_error(task) for name, task in tasks.items()}
 
 
 async def resolve_patterns(context: AppContext, requested: list[KeyPattern]) -> list[Resolution]:

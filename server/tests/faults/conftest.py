@@ -8,7 +8,12 @@ from tests.faults.deployment import Deployment
 from tests.faults.postgres import run_postgres
 
 # Shorter than the defaults, so that a fetch can outlast them in a quick test.
-SERVER_SETTINGS = {"fetch_wait_seconds": 2, "revalidation_wait_seconds": 0.5, "ecb_retry_delay_seconds": 0.05}
+SERVER_SETTINGS = {
+    "fetch_wait_seconds": 2,
+    "revalidation_wait_seconds": 0.5,
+    "revalidation_backoff_seconds": 0.05,
+    "ecb_retry_delay_seconds": 0.05,
+}
 
 
 @pytest.fixture(scope="module")

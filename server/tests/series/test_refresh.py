@@ -132,6 +132,41 @@ async def test_serves_the_stored_copy_with_its_own_date_after_a_fault(server, ec
     assert (response.json()["isStale"], read_age_in_days(response)) == (True, 21)
 
 
+@pytest.mark.parametrize(("fault", "expected_request_count"), [("503", 3), ("404", 1)])
+async def test_serves_a_stale_copy_without_asking_the_ecb_during_the_backoff(
+    start_server, ecb, fault, expected_request_count
+):
+    server = await start_server(ecb, series_ttl_seconds=0, revalidation_backoff_seconds=60)
+    await get_series(server, USD)
+    ecb.fault = ALL_FAULTS[fault]
+    ecb.requests.clear()
+
+    stale_flags = {(await get_series(server, USD)).json()["isStale"] for _ in range(10)}
+
+    assert (stale_flags, len(ecb.requests)) == ({True}, expected_request_count)
+
+
+async def test_revalidates_again_after_the_backoff(start_server, ecb):
+    server = await start_server(ecb, series_ttl_seconds=0, revalidation_backoff_seconds=0.05)
+    await get_series(server, USD)
+    ecb.fault = httpx.Response(503)
+    await get_series(server, USD)
+    ecb.fault = None
+
+    await asyncio.sleep(0.05)
+
+    assert (await get_series(server, USD)).json()["isStale"] is False
+
+
+async def test_retries_a_failed_first_fetch_without_a_backoff(start_server, ecb):
+    server = await start_server(ecb, revalidation_backoff_seconds=60)
+    ecb.fault = httpx.Response(503)
+    await get_series(server, USD)
+    ecb.fault = None
+
+    assert (await get_series(server, USD)).status_code == 200
+
+
 @pytest.mark.parametrize("fault", UNAVAILABLE_FAULTS)
 async def test_answers_503_and_stores_nothing_when_the_ecb_fails(server, ecb, fault):
     ecb.fault = UNAVAILABLE_FAULTS[fault]
