@@ -31,6 +31,10 @@ class StoredPattern(SQLModel, table=True):
 
     pattern: str = Field(sa_type=Text, primary_key=True)
     series_keys: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
+    # The `series_keys` that the latest response lacked, each with the ISO 8601 time of its first absence.
+    absent_since_by_key: dict[str, str] = Field(
+        default_factory=dict, sa_column=Column(JSONB, nullable=False, server_default="{}")
+    )
     last_modified: datetime | None = Field(sa_column=Column(DateTime(timezone=True)))
     fetched_at: datetime = Field(sa_column=Column(DateTime(timezone=True), nullable=False))
     requested_at: datetime = Field(sa_column=Column(DateTime(timezone=True), nullable=False))

@@ -19,6 +19,9 @@ from eurogauge.series.parameters import find_dimension_counts
 from eurogauge.series.revisions import mark_revisions
 from eurogauge.workers import run_parser
 
+# A series that a pattern's responses lack for this long counts as withdrawn.
+ABSENT_SERIES_RETENTION = timedelta(days=7)
+
 
 def is_fresh(context: AppContext, stored: StoredPattern | None) -> bool:
     ttl = timedelta(seconds=context.settings.series_ttl_seconds)
@@ -83,6 +86,20 @@ async def parse_histories(body: bytes, pattern: KeyPattern) -> list[ParsedSeries
     return histories
 
 
+def find_absent_series(stored: StoredPattern, returned_keys: set[str], now: datetime) -> dict[str, str]:
+    """Return the time of first absence of each stored key that is neither returned nor withdrawn."""
+    absent_since_by_key = {
+        key: stored.absent_since_by_key.get(key, now.isoformat())
+        for key in stored.series_keys
+        if key not in returned_keys
+    }
+    return {
+        key: absent_since
+        for key, absent_since in absent_since_by_key.items()
+        if now - datetime.fromisoformat(absent_since) < ABSENT_SERIES_RETENTION
+    }
+
+
 async def request_history(
     context: AppContext, pattern: KeyPattern, stored: StoredPattern | None
 ) -> EcbResponse:
@@ -90,7 +107,9 @@ async def request_history(
         return await context.ecb.fetch_history(pattern)
     # A 304 keeps the stored unit and title. One unconditional request a day rebuilds them with current rules.
     is_fetched_today = stored.fetched_at.astimezone(UTC).date() == datetime.now(UTC).date()
-    return await context.ecb.revalidate_history(pattern, stored.last_modified if is_fetched_today else None)
+    # A 304 would not say whether an absent series has returned.
+    is_conditional = is_fetched_today and not stored.absent_since_by_key
+    return await context.ecb.revalidate_history(pattern, stored.last_modified if is_conditional else None)
 
 
 async def has_valid_segment_count(context: AppContext, pattern: KeyPattern) -> bool:
@@ -117,8 +136,12 @@ async def fetch_and_store_pattern(
         # Parsing waits too, because a parsed history takes several times the memory of its message.
         async with context.history_write_semaphore:
             parsed = await parse_histories(response.body, pattern)
+            returned_keys = {item.key for item in parsed}
+            absent_since_by_key = find_absent_series(stored, returned_keys, now) if stored else {}
             pattern_row = build_pattern_row(
-                series_keys=[item.key for item in parsed], last_modified=response.last_modified
+                series_keys=sorted(returned_keys.union(absent_since_by_key)),
+                absent_since_by_key=absent_since_by_key,
+                last_modified=response.last_modified,
             )
             await store_histories(context, pattern_row, parsed)
     except NoDataError:

@@ -23,12 +23,14 @@ REQUEST_TIME_RESOLUTION = timedelta(hours=12)
 class Resolution:
     pattern: str
     series_keys: list[str]
+    # The `series_keys` that the ECB's latest response lacked.
+    absent_keys: set[str]
     # Set if a refresh was due, and is unfinished or has failed.
     refresh_error: EurogaugeError | None
 
     @property
-    def is_stale(self) -> bool:
-        return self.refresh_error is not None
+    def fresh_keys(self) -> set[str]:
+        return set() if self.refresh_error else set(self.series_keys) - self.absent_keys
 
     def build_error(self) -> EurogaugeError:
         """Return the reason why the pattern has no figures."""
@@ -109,6 +111,7 @@ async def resolve_patterns(context: AppContext, requested: list[KeyPattern]) -> 
         Resolution(
             pattern=name,
             series_keys=stored[name].series_keys if name in stored else [],
+            absent_keys=set(stored[name].absent_since_by_key) if name in stored else set(),
             # Another instance may have succeeded where this one has not.
             refresh_error=None if is_fresh(context, stored.get(name)) else outcomes.get(name),
         )

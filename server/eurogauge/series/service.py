@@ -47,9 +47,7 @@ async def load_resolved_series(
 ) -> list[LoadedSeries]:
     """Return each series once, in the order of the request."""
     keys = list(dict.fromkeys(key for resolution in resolutions for key in resolution.series_keys))
-    fresh_keys = {
-        key for resolution in resolutions if not resolution.is_stale for key in resolution.series_keys
-    }
+    fresh_keys = {key for resolution in resolutions for key in resolution.fresh_keys}
     async with context.create_session() as session:
         rows = await repository.select_series(session, keys, include_history=include_history)
         published_keys = await find_published_keys(session, keys)
@@ -89,7 +87,7 @@ async def load_series_json(context: AppContext, pattern: KeyPattern, date_range:
         raise NoDataError(f"key {resolution.pattern!r} has no observations between start and end")
     document = SeriesResponse(
         series=series,
-        is_stale=resolution.is_stale,
+        is_stale=any(item.is_stale for item in series),
         source_name=context.source_name,
         fetched_at=min(item.fetched_at for item in series),
     ).model_dump(mode="json", by_alias=True)

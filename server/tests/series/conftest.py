@@ -1,4 +1,6 @@
+from datetime import datetime
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 
@@ -19,3 +21,12 @@ def ecb():
 @pytest.fixture
 def backdate_rows(database_url):
     return partial(backdate_stored_rows, database_url)
+
+
+@pytest.fixture
+def set_clock(monkeypatch):
+    def set_time(timestamp):
+        clock = Mock(wraps=datetime, now=Mock(return_value=datetime.fromisoformat(timestamp)))
+        monkeypatch.setattr("eurogauge.series.refresh.datetime", clock)
+
+    return set_time

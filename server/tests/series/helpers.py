@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import psycopg
 
@@ -28,6 +28,10 @@ def read_only_series(response):
 
 def read_values(response):
     return [observation["value"] for observation in read_only_series(response)["observations"]]
+
+
+def read_age_in_days(response):
+    return (datetime.now(UTC) - datetime.fromisoformat(response.json()["fetchedAt"])).days
 
 
 def backdate_stored_rows(database_url, **interval):

@@ -1,6 +1,4 @@
 import asyncio
-from datetime import UTC, datetime
-from unittest.mock import Mock
 
 import httpx
 import pytest
@@ -16,6 +14,7 @@ from tests.series.helpers import (
     USD,
     get_latest,
     get_series,
+    read_age_in_days,
     read_keys,
     read_only_series,
     read_values,
@@ -34,19 +33,6 @@ NO_DATA_FAULTS = {
     "another series": httpx.Response(200, json=build_data_message({GBP: {"2024-05-31": 0.85}})),
 }
 ALL_FAULTS = UNAVAILABLE_FAULTS | NO_DATA_FAULTS | {"400": httpx.Response(400)}
-
-
-@pytest.fixture
-def set_clock(monkeypatch):
-    def set_time(timestamp):
-        clock = Mock(now=Mock(return_value=datetime.fromisoformat(timestamp)))
-        monkeypatch.setattr("eurogauge.series.refresh.datetime", clock)
-
-    return set_time
-
-
-def read_age_in_days(response):
-    return (datetime.now(UTC) - datetime.fromisoformat(response.json()["fetchedAt"])).days
 
 
 async def test_serves_a_fresh_copy_from_any_instance_without_asking_the_ecb(server, ecb, start_server):
