@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import partial
 
 from eurogauge.context import AppContext
-from eurogauge.errors import EurogaugeError, ResponseTooLargeError, UpstreamTimeoutError
+from eurogauge.errors import EurogaugeError, NoDataError, ResponseTooLargeError, UpstreamTimeoutError
 from eurogauge.keys import KeyPattern
 from eurogauge.search.listings import (
     Listing,
@@ -45,7 +45,8 @@ class Coverage:
 
     def covers_pattern(self, pattern: KeyPattern) -> bool:
         if self.scope.published_only:
-            return all(listing.name in self.states for listing in self.required_listings)
+            confirmed_names = {name for name, state in self.states.items() if state.is_confirmed}
+            return all(listing.name in confirmed_names for listing in self.required_listings)
         return find_covering_listing(self.states.values(), pattern) is not None
 
     def covers_dimension(self, position: int) -> bool:
@@ -65,6 +66,11 @@ async def load_required_listings(context: AppContext, coverage: Coverage) -> Non
         # A huge listing times out before it reaches the size cap. So does any listing during an outage,
         # which is why this result is not stored like a size cap.
         raise ResponseTooLargeError(f"{scope.pattern} may be too large to list: {error}") from error
+    if scope.published_only:
+        states = await read_listing_states(context, scope.dataset.id)
+        # Without a failure the status would stay `loading`, and each poll would repeat the requests.
+        if not Coverage(scope, states).covers_pattern(scope.pattern):
+            raise NoDataError(f"a published listing of {scope.dataset.id} is empty and unconfirmed")
 
 
 async def poll_required_listings(

@@ -45,7 +45,9 @@ async def select_published_keys(session: AsyncSession, keys: Collection[str]) ->
 def build_listing_state(stored: StoredListing) -> ListingState:
     pattern = KeyPattern(stored.dataset_id, tuple(map(tuple, stored.segments)))
     listing = Listing(pattern, stored.is_published, stored.subset_id)
-    return ListingState(listing, stored.is_too_large, stored.series_count, stored.fetched_at)
+    return ListingState(
+        listing, stored.is_too_large, stored.is_confirmed, stored.series_count, stored.fetched_at
+    )
 
 
 async def select_listing_states(session: AsyncSession, dataset_id: str) -> dict[str, ListingState]:
@@ -55,7 +57,18 @@ async def select_listing_states(session: AsyncSession, dataset_id: str) -> dict[
 
 
 async def select_published_listing_names(session: AsyncSession) -> set[str]:
-    return set(await session.exec(select(StoredListing.name).where(StoredListing.is_published)))
+    statement = select(StoredListing.name).where(StoredListing.is_published, StoredListing.is_confirmed)
+    return set(await session.exec(statement))
+
+
+async def select_probe_listing(session: AsyncSession, names: Collection[str]) -> Listing | None:
+    """Return the smallest of the listings `names` that has series, or None if none is unconfirmed."""
+    statement = select(StoredListing).where(col(StoredListing.name).in_(names)).limit(1)
+    if not await session.scalar(statement.where(~col(StoredListing.is_confirmed))):
+        return None
+    series_count = col(StoredListing.series_count)
+    smallest = await session.scalar(statement.where(series_count > 0).order_by(series_count))
+    return build_listing_state(smallest).listing if smallest else None
 
 
 def build_weighted_vector(parameter: str, weight: str) -> ColumnElement[Any]:
@@ -104,6 +117,16 @@ async def release_keys(session: AsyncSession, dataset_id: str, keys: set[str]) -
     )
 
 
+async def is_empty_answer_confirmed(session: AsyncSession, previous: StoredListing | None) -> bool:
+    """An outage can answer 404 too, so the ECB must repeat the answer after it has listed other series."""
+    if previous is None:
+        return False
+    statement = select(StoredListing.name).where(
+        StoredListing.series_count > 0, StoredListing.fetched_at > previous.fetched_at
+    )
+    return previous.is_confirmed or (await session.exec(statement.limit(1))).first() is not None
+
+
 async def store_listing(session: AsyncSession, listing: Listing, rows: Sequence[IndexRow] | None) -> None:
     """Replace the listing's series. `rows` is None if the ECB's answer exceeded the size cap."""
     dataset_id = listing.pattern.dataset_id
@@ -118,6 +141,7 @@ async def store_listing(session: AsyncSession, listing: Listing, rows: Sequence[
         subset_id=listing.subset_id,
         is_published=listing.is_published,
         is_too_large=rows is None,
+        is_confirmed=rows is None or bool(rows) or await is_empty_answer_confirmed(session, previous),
         series_count=len(keys),
         series_keys=keys,
         fetched_at=datetime.now(UTC),

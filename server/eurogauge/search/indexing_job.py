@@ -17,7 +17,7 @@ from eurogauge.datasets.loader import (
 )
 from eurogauge.datasets.repository import select_structure_fetch_time
 from eurogauge.datasets.service import get_catalog_fetch_time, read_catalog
-from eurogauge.search.index import delete_unused_listings
+from eurogauge.search.index import delete_unused_listings, select_probe_listing
 from eurogauge.search.listings import list_published_listings
 from eurogauge.search.loader import is_listing_due, start_listing_load
 
@@ -43,6 +43,15 @@ async def run_step(
                 await asyncio.wait([start_load()])
 
 
+async def probe_ecb(context: AppContext, listing_names: list[str]) -> None:
+    """Reload a listing that has series. Its success lets the next run confirm the empty listings."""
+    async with context.create_session() as session:
+        listing = await select_probe_listing(session, listing_names)
+    if listing:
+        async with context.pacer.pace_request():
+            await asyncio.wait([start_listing_load(context, listing)])
+
+
 async def refresh_index(context: AppContext) -> None:
     await run_step(context, partial(is_catalog_due, context), partial(start_catalog_load, context))
     datasets = (await read_catalog(context)).values()
@@ -51,6 +60,8 @@ async def refresh_index(context: AppContext) -> None:
         await run_step(
             context, partial(is_listing_due, context, listing), partial(start_listing_load, context, listing)
         )
+    listing_names = [listing.name for listing in listings]
+    await probe_ecb(context, listing_names)
     for dataset in datasets:
         await run_step(
             context,
@@ -58,4 +69,4 @@ async def refresh_index(context: AppContext) -> None:
             partial(start_structure_load, context, dataset),
         )
     async with context.create_session.begin() as session:
-        await delete_unused_listings(session, [listing.name for listing in listings])
+        await delete_unused_listings(session, listing_names)

@@ -34,11 +34,14 @@ class Listing:
 class ListingState:
     listing: Listing
     is_too_large: bool
+    is_confirmed: bool
     series_count: int
     fetched_at: datetime
 
     @property
     def is_expired(self) -> bool:
+        if self.listing.is_published and not self.is_confirmed:
+            return True
         if self.is_too_large:
             return needs_fetch(self.fetched_at, LISTING_RETENTION)
         return needs_fetch(self.fetched_at, LISTING_TTL if self.series_count else EMPTY_LISTING_TTL)

@@ -65,6 +65,8 @@ class StoredListing(SQLModel, table=True):
     subset_id: str | None = Field(sa_type=Text)
     is_published: bool
     is_too_large: bool
+    # False for an empty answer that may be the result of an outage.
+    is_confirmed: bool
     series_count: int
     series_keys: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     fetched_at: datetime = Field(sa_column=Column(DateTime(timezone=True), nullable=False))

@@ -13,7 +13,7 @@ from eurogauge.datasets.service import (
     list_dimensions,
     summarize_dataset,
 )
-from eurogauge.errors import InvalidInputError
+from eurogauge.errors import InvalidInputError, NoDataError
 from eurogauge.metadata.areas import EURO_AREA_CODES
 from eurogauge.search.coverage import Coverage, load_coverage
 from eurogauge.search.criteria import SearchFilters, SearchQuery, parse_query
@@ -85,6 +85,9 @@ def find_dataset_ids(catalog: Catalog, query: SearchQuery | None, filters: Searc
 
 def check_load_failure(coverage: Coverage, rows: list[IndexedSeries]) -> None:
     """Published series come from several listings, and one that fails does not hide the others' matches."""
+    # An unconfirmed empty listing may be the ECB's true answer, so it is not reported as an error.
+    if isinstance(coverage.failure, NoDataError):
+        return
     if coverage.failure and coverage.status == "partial" and not (coverage.scope.published_only and rows):
         raise coverage.failure
 

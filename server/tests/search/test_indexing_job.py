@@ -58,6 +58,35 @@ async def test_the_index_is_partial_until_every_listing_has_loaded(server, ecb):
     assert (await run_search(server, query="estr"))["status"] == "complete"
 
 
+@pytest.mark.parametrize(("run_count", "expected_status"), [(1, "partial"), (2, "complete")])
+@pytest.mark.parametrize("path", [LISTING_PATHS[0], LISTING_PATHS[-1]], ids=["first", "last"])
+async def test_an_empty_listing_counts_once_the_ecb_repeats_it(server, ecb, path, run_count, expected_status):
+    ecb.status_by_prefix[path] = 404
+    for _ in range(run_count):
+        await refresh_index(server.context)
+
+    assert (await run_search(server, query="estr"))["status"] == expected_status
+
+
+async def test_the_index_stays_partial_while_every_listing_is_empty(server, ecb):
+    ecb.status_by_prefix["/data/"] = 404
+    for _ in range(2):
+        await refresh_index(server.context)
+
+    assert (await run_search(server, query="estr"))["status"] == "partial"
+
+
+async def test_a_confirmed_empty_listing_stays_confirmed_after_a_retry(server, ecb):
+    ecb.status_by_prefix["/data/EST"] = 404
+    for _ in range(2):
+        await refresh_index(server.context)
+    backdate_fetches(server, hours=1)
+
+    await refresh_index(server.context)
+
+    assert (await run_search(server, query="estr"))["status"] == "complete"
+
+
 async def test_resumes_after_a_restart_with_only_the_missing_steps(server, start_server, ecb):
     ecb.status_by_prefix = {"/data/ECB.DISS,YC_PUB": 503, "/dataflow/": 503}
     await refresh_index(server.context)
@@ -82,9 +111,10 @@ async def test_refreshes_listings_daily_and_structures_weekly(server, ecb, days,
     assert ecb.paths == expected
 
 
-async def test_retries_an_empty_listing_after_an_hour(server, ecb):
+async def test_retries_a_confirmed_empty_listing_after_an_hour(server, ecb):
     ecb.status_by_prefix["/data/EST"] = 404
-    await refresh_index(server.context)
+    for _ in range(2):
+        await refresh_index(server.context)
     backdate_fetches(server, hours=1)
     ecb.paths.clear()
 

@@ -230,6 +230,30 @@ async def test_a_404_for_a_pattern_with_indexed_series_is_a_503(server, ecb):
     assert (await get_search(server, **ALL_FUNDS)).status_code == 503
 
 
+@pytest.mark.parametrize("dataset_id", ["EXR", "IVF"], ids=["featured patterns", "subset"])
+async def test_a_404_for_a_first_published_listing_is_partial(server, ecb, dataset_id):
+    ecb.status_by_prefix["/data/"] = 404
+
+    assert await summarize_search(server, keyPattern=dataset_id) == ("partial", 0)
+
+
+async def test_a_later_search_reloads_an_empty_published_listing(server, ecb, monkeypatch):
+    monkeypatch.setattr("eurogauge.search.polled_loads.FAILURE_RETENTION_SECONDS", 0)
+    ecb.status_by_prefix["/data/"] = 404
+    await run_search(server, keyPattern="IVF")
+    ecb.status_by_prefix.clear()
+
+    assert await summarize_search(server, keyPattern="IVF") == ("complete", 5)
+
+
+async def test_an_empty_featured_listing_does_not_hide_a_pasted_key(server, ecb):
+    ecb.status_by_prefix["/data/"] = 404
+    await run_search(server, keyPattern="EXR")
+    ecb.status_by_prefix.clear()
+
+    assert await summarize_search(server, query="EXR.D.USD.EUR.SP00.A", scheme="all") == ("complete", 1)
+
+
 async def test_an_expired_empty_listing_is_not_reported_as_complete(server, polled_server, ecb):
     ecb.status_by_prefix["/data/"] = 404
     await run_search(server, **ALL_FUNDS)
