@@ -32,3 +32,9 @@ it("dates the value of an event series from the day of its change", () => {
 
   expect(buildEntries(GERMANY, depositRate)[1].ownPeriod).toBe("from 11 Jun 2025");
 });
+
+it("gives a rate that has ended its last day", () => {
+  const bidRate = buildSeries({ "2008-07-09": 4.25, "2008-10-15": null }, { isEventSeries: true });
+
+  expect(buildEntries(GERMANY, bidRate)[1].ownPeriod).toBe("9 Jul 2008 – 14 Oct 2008");
+});

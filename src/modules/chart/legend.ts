@@ -1,11 +1,12 @@
-import { greatest } from "d3-array";
+import { greatest, sort } from "d3-array";
 import type { Observation } from "../api/types";
-import { describePeriod } from "../format/date";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
+import { describeValidity } from "../selection/validity";
 import { findLatestPair } from "../series/observations";
 import { parsePeriod } from "../series/period";
 import { countUnits } from "../series/units";
 import type { Readout } from "./readout";
+import { MAX_COLORED_SERIES_COUNT } from "./seriesColors";
 
 export interface LegendEntry {
   series: DisplayedSeries;
@@ -28,11 +29,17 @@ export function buildLegendEntries({ seriesList }: SelectionData, readout: Reado
   const hasMixedUnits = countUnits(seriesList) > 1;
   return seriesList.map((series, index) => {
     const observation = readout?.observations[index] ?? null;
+    const hasOwnPeriod = readout && observation && observation.period !== readout.period;
     return {
       series,
       observation,
       ownUnit: hasMixedUnits ? series.baseUnit : null,
-      ownPeriod: observation && observation.period !== readout?.period ? describePeriod(series, observation) : null,
+      ownPeriod: hasOwnPeriod ? describeValidity(series, observation, parsePeriod(readout.period).start) : null,
     };
   });
+}
+
+/** Many series arrive in the order of their codes, in which a reader cannot find a name. */
+export function sortForLegend(seriesList: DisplayedSeries[]): DisplayedSeries[] {
+  return seriesList.length > MAX_COLORED_SERIES_COUNT ? sort(seriesList, ({ label }) => label) : seriesList;
 }

@@ -23,12 +23,12 @@ function summarizeSeries(series: DisplayedSeries, today: IsoDate, separator: Dec
 
   const describeValue = ({ value, period }: ValuedObservation): string =>
     `${formatFigure(value, series, separator)} (${formatPeriod(period)})`;
-  const course =
+  const trendDescription =
     first === latest
       ? describeValue(latest)
       : `from ${describeValue(first)} to ${describeValue(latest)}, ` +
         `low ${describeValue(extremes.low)}, high ${describeValue(extremes.high)}`;
-  return `${series.label}, ${series.baseUnit}: ${course}.`;
+  return `${series.label}, ${series.baseUnit}: ${trendDescription}.`;
 }
 
 /** Describes the whole chart for a screen reader. */

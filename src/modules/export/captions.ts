@@ -2,13 +2,13 @@ import { count, greatest, least, sum } from "d3-array";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { DataOrigin, Observation } from "../api/types";
+import { findSharedValue } from "../collections";
 import { formatPeriod, formatTimestamp } from "../format/date";
 import { joinParts } from "../format/text";
 import type { SelectionData } from "../selection/selectionData";
 import { expandEventSeries } from "../series/eventSeries";
 import { hasValue } from "../series/observations";
 import { parsePeriod } from "../series/period";
-import { findSharedValue } from "../series/seriesList";
 import { getNotableStatusLabel, getStatusLabel } from "../series/status";
 import type { ExportRequest } from "./exportRequest";
 

@@ -1,10 +1,9 @@
 import { findExtremes } from "../chart/extremes";
 import { describePeriod, formatPeriod } from "../format/date";
 import { formatAbsoluteChange, formatFigure } from "../format/figure";
-import { describeRange } from "../selection/range";
 import type { DisplayedSeries } from "../selection/selectionData";
+import { describeValidity } from "../selection/validity";
 import { computeChange } from "../series/change";
-import { getLastDayInForce } from "../series/eventSeries";
 import { findLatestPair, hasValue, type LatestPair, type ValuedObservation } from "../series/observations";
 import type { IsoDate } from "../series/period";
 import { getNotableStatusLabel } from "../series/status";
@@ -39,13 +38,6 @@ function findLastPairInRange({ observations, history }: DisplayedSeries, today: 
   return { ...pair, previous: history.slice(0, history.indexOf(pair.latest)).findLast(hasValue) ?? null };
 }
 
-/** A rate that no longer applies also gets its last day, so that it does not read as the current one. */
-function describeLatestPeriod(series: DisplayedSeries, latest: ValuedObservation, today: IsoDate): string {
-  if (!series.isEventSeries) return formatPeriod(latest.period);
-  const end = getLastDayInForce({ ...series, observations: series.history }, series.history.indexOf(latest), today);
-  return end < today ? describeRange({ start: latest.period, end }) : describePeriod(series, latest);
-}
-
 /** Formats the key figures of the range. */
 export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): Record<KeyFigureName, KeyFigure> {
   const { data, decimalSeparator } = request;
@@ -62,7 +54,7 @@ export function getKeyFigures(series: DisplayedSeries, request: ExportRequest): 
 
   function describeLatest(): KeyFigure {
     if (!pair) return NO_FIGURE;
-    const period = describeLatestPeriod(series, pair.latest, data.today);
+    const period = describeValidity(series, pair.latest, data.today);
     const status = getNotableStatusLabel(pair.latest);
     return {
       text: formatFigure(pair.latest.value, series, decimalSeparator),

@@ -1,4 +1,4 @@
-import { findSharedValue } from "../series/seriesList";
+import { findSharedValue } from "../collections";
 import { describeSource, getExportTitle } from "./captions";
 import type { ExportRequest } from "./exportRequest";
 import { getKeyFigures } from "./keyFigures";

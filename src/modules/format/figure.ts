@@ -18,6 +18,11 @@ export function findAbbreviation(amount: number): { exponent: number; suffix: st
   return ABBREVIATIONS.find(({ exponent }) => magnitude >= 10 ** exponent);
 }
 
+/** Returns the decimals of a value that a figure can show: 0.4 in `EUR million` is €400,000, whatever its `decimals`. */
+export function getFigureDecimals(format: FigureFormat): number {
+  return Math.max(format.decimals, format.unitMultiplier);
+}
+
 function formatMagnitude(value: number, format: FigureFormat, separator: DecimalSeparator): string {
   const amount = Math.abs(value) * 10 ** format.unitMultiplier;
   const symbol = CURRENCY_SYMBOLS[format.currency ?? ""] ?? "";
@@ -26,7 +31,7 @@ function formatMagnitude(value: number, format: FigureFormat, separator: Decimal
     const digits = formatNumber(amount / 10 ** abbreviation.exponent, ABBREVIATED_DECIMALS, separator);
     return `${symbol}${digits} ${abbreviation.suffix}`;
   }
-  return symbol + formatNumber(amount, Math.max(format.decimals - format.unitMultiplier, 0), separator);
+  return symbol + formatNumber(amount, getFigureDecimals(format) - format.unitMultiplier, separator);
 }
 
 /**
@@ -35,7 +40,7 @@ function formatMagnitude(value: number, format: FigureFormat, separator: Decimal
  */
 export function formatFigure(value: number | null, format: FigureFormat, separator: DecimalSeparator): string {
   if (value === null) return formatNumber(value, format.decimals, separator);
-  const sign = getSignSymbol(Math.min(roundToDecimals(value, Math.max(format.decimals, format.unitMultiplier)), 0));
+  const sign = getSignSymbol(Math.min(roundToDecimals(value, getFigureDecimals(format)), 0));
   return sign + formatMagnitude(value, format, separator) + (format.isPercentage ? "%" : "");
 }
 

@@ -1,7 +1,7 @@
 import type { SeriesDimension, SeriesRef } from "../api/types";
+import { countDistinct } from "../collections";
 import { findEuCountry, NON_EURO_COUNTRY_CODES } from "../series/countries";
 import { findDimension } from "../series/dimensions";
-import { countDistinct } from "../series/seriesList";
 import { isInDomesticCurrency } from "../series/units";
 import { countAreas, pickMapSeries, type AreaSeries } from "./mapSeries";
 

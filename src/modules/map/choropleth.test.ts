@@ -183,3 +183,10 @@ it("names the mapped indicator when the selection's title also names another", (
 
   expect(getMapCaption(data, null)).toBe("Inflation · % year on year · 2 EU countries · latest, 2026");
 });
+
+it("keeps the fraction of an amount in millions that has no decimals", () => {
+  const format = { unitMultiplier: 6, decimals: 0 };
+  const data = buildData({ CY: { 2025: 58.46 }, MT: { 2025: 0.4 } }, { overridesByArea: { CY: format, MT: format } });
+
+  expect(listRows(data)).toEqual(["CY 58.46", "MT 0.4"]);
+});

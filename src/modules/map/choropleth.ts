@@ -1,11 +1,12 @@
 import { greatest } from "d3-array";
 import type { Series } from "../api/types";
+import { countDistinct } from "../collections";
 import { formatPeriod } from "../format/date";
+import { getFigureDecimals } from "../format/figure";
 import { roundToDecimals } from "../format/number";
 import { joinParts } from "../format/text";
 import type { SelectionData } from "../selection/selectionData";
 import { EU_COUNTRIES, type Country } from "../series/countries";
-import { countDistinct } from "../series/seriesList";
 import { getIndicatorTitle } from "../series/titles";
 import { buildQuantileClasses, type ValueClass } from "./classes";
 import { findMapValues, type MapValues } from "./mapValues";
@@ -30,7 +31,7 @@ export function buildChoropleth(data: SelectionData, mapPeriod: string | null): 
   if (!format) return null;
 
   const { period, periodKind, countries, countryCount } = values;
-  const { baseUnit, decimals } = format;
+  const decimals = getFigureDecimals(format);
   // Values that read the same must share a class.
   const classes = buildQuantileClasses(
     countries.map(({ observation }) => roundToDecimals(observation.value, decimals)),
@@ -41,7 +42,7 @@ export function buildChoropleth(data: SelectionData, mapPeriod: string | null): 
   return {
     period,
     periodKind,
-    caption: joinParts(indicator, baseUnit, `${countryCount} EU countries`, periodPrefix + formatPeriod(period)),
+    caption: joinParts(indicator, format.baseUnit, `${countryCount} EU countries`, periodPrefix + formatPeriod(period)),
     format,
     classes,
     ranking: buildRanking(values, classes, decimals),

@@ -1,11 +1,11 @@
 import { median, pairs, range } from "d3-array";
 import type { Colors } from "../../theme/colors";
-import { findAbbreviation, formatFigure, type FigureFormat } from "../format/figure";
+import { findAbbreviation, formatFigure, getFigureDecimals, type FigureFormat } from "../format/figure";
 import { formatNumber, roundToDecimals, type DecimalSeparator } from "../format/number";
 import type { Choropleth } from "./choropleth";
 import type { ValueClass } from "./classes";
 
-export interface LegendEntry {
+export interface ClassLegendEntry {
   label: string;
   color: string;
 }
@@ -52,7 +52,7 @@ function findDecimals(intervals: Interval[], exactDecimals: number): number {
 export function formatClassLabels(classes: Interval[], format: FigureFormat, separator: DecimalSeparator): string[] {
   const abbreviation = findAbbreviation((median(listMagnitudes(classes)) ?? 0) * 10 ** format.unitMultiplier);
   const exponent = (abbreviation?.exponent ?? 0) - format.unitMultiplier;
-  const exactDecimals = Math.max(format.decimals + exponent, 0);
+  const exactDecimals = getFigureDecimals(format) + exponent;
   const scaleValue = (value: number): number => roundToDecimals(value / 10 ** exponent, exactDecimals);
   const scaleInterval = ({ min, max }: Interval): Interval => ({ min: scaleValue(min), max: scaleValue(max) });
   // A class of one value shows that value, and the other labels match its decimals.
@@ -75,7 +75,7 @@ export function buildLegend(
   { classes, format, missingCountries }: Choropleth,
   colors: Colors,
   separator: DecimalSeparator,
-): LegendEntry[] {
+): ClassLegendEntry[] {
   const labels = formatClassLabels(classes, format, separator);
   if (missingCountries.length > 0) labels.push(NO_VALUE_LABEL);
   return labels.map((label, index) => ({ label, color: getClassColor(classes[index]?.colorIndex ?? null, colors) }));

@@ -1,9 +1,9 @@
 import { greatest } from "d3-array";
 import type { SeriesRef } from "../api/types";
 import { findBasketItem } from "../baskets/baskets";
+import { countDistinct } from "../collections";
 import { EURO_AREA_CODES, findEuCountry, type Country } from "../series/countries";
 import { findDimension } from "../series/dimensions";
-import { countDistinct } from "../series/seriesList";
 
 export interface AreaSeries<S extends SeriesRef> {
   area: Pick<Country, "code" | "name">;

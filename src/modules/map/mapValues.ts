@@ -3,7 +3,7 @@ import type { Observation } from "../api/types";
 import { sliceObservations } from "../selection/range";
 import type { DisplayedSeries, SelectionData } from "../selection/selectionData";
 import { createActualValueFilter, hasValue, type ValuedObservation, type ValueFilter } from "../series/observations";
-import { parsePeriod } from "../series/period";
+import { parsePeriod, type IsoDate } from "../series/period";
 import { pickMapSeries, type AreaSeries, type MapSeries } from "./mapSeries";
 
 export interface AreaValue extends AreaSeries<DisplayedSeries> {
@@ -34,9 +34,9 @@ function collectValues(
   });
 }
 
-function findPeriodValues(mapSeries: MapSeries<DisplayedSeries>, period: string): PeriodValues | null {
+function findPeriodValues(mapSeries: MapSeries<DisplayedSeries>, period: string, today: IsoDate): PeriodValues | null {
   const findObservation = (series: DisplayedSeries): Observation | undefined =>
-    sliceObservations(series, parsePeriod(period))[0];
+    sliceObservations(series, parsePeriod(period), today)[0];
   const countries = collectValues(mapSeries.countries, findObservation);
   if (!countries.some(({ observation }) => observation.period === period)) return null;
   return { period, countries, euroArea: collectValues(mapSeries.euroAreas, findObservation)[0] };
@@ -62,7 +62,7 @@ export function findMapValues(data: SelectionData, mapPeriod: string | null): Ma
   const isActual = createActualValueFilter(data.today);
 
   const values =
-    (mapPeriod === null ? null : findPeriodValues(mapSeries, mapPeriod)) ??
+    (mapPeriod === null ? null : findPeriodValues(mapSeries, mapPeriod, data.today)) ??
     findLastValues(mapSeries, isActual) ??
     findLastValues(mapSeries, hasValue);
   if (!values) return null;

@@ -1,8 +1,8 @@
+import { TODAY } from "../../../dev/fixtures/chart";
 import { buildSavedSelection } from "../../../dev/fixtures/savedSelections";
 import { buildCountrySeries, buildSeries } from "../../../dev/fixtures/series";
 import { applyVisit } from "./savedSelection";
 
-const TODAY = "2027-01-08";
 const germany = buildCountrySeries("DE", { "2026-11": 2.0, "2026-12": 2.1 });
 const france = buildCountrySeries("FR", { "2026-11": 1.0, "2026-12": null });
 

@@ -1,10 +1,10 @@
 import * as v from "valibot";
 import type { Series, SeriesRef } from "../api/types";
 import { selectionSchema } from "../selection/selection";
+import { findOldestFetch } from "../series/fetchTime";
 import { findUnresolvedKeys, matchesKeyPattern } from "../series/keys";
 import { findLatestPair } from "../series/observations";
 import type { IsoDate } from "../series/period";
-import { findOldestFetch } from "../series/seriesList";
 
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 

@@ -1,8 +1,8 @@
+import { TODAY } from "../../../dev/fixtures/chart";
 import { buildSavedSelection } from "../../../dev/fixtures/savedSelections";
 import { buildCountrySeries, buildLatestSeries, buildSeries } from "../../../dev/fixtures/series";
 import { pickFigure, pickTransformedFigure } from "./selectionFigure";
 
-const TODAY = "2027-01-08";
 const dollar = buildLatestSeries(buildSeries({ "2027-01-07": 1.1 }));
 const germany = buildCountrySeries("DE", { "2026-10": 1.9, "2026-11": 2.0 });
 const italy = buildCountrySeries("IT", { "2026-10": 2.2, "2026-11": 2.5, "2026-12": 3.0 });

@@ -2,8 +2,8 @@ import { groups } from "d3-array";
 import type { LatestSeries, SeriesRef } from "../api/types";
 import { BASKETS, findBasketItem, getItemKeys, pickItemSeries } from "../baskets/baskets";
 import { joinParts } from "../format/text";
-import { getCountryKey, getCountryPattern, getEuroAreaKey } from "../selection/countryKeys";
-import { EU_COUNTRIES, EURO_AREA_CODES } from "../series/countries";
+import { getCountryKey, getCountryPattern, getEuroAreaKey, isEuroArea } from "../selection/countryKeys";
+import { EU_COUNTRIES } from "../series/countries";
 import { findUnresolvedKeys } from "../series/keys";
 import { getIndicatorTitle } from "../series/titles";
 import { getSuccessorNote } from "./catalog";
@@ -54,7 +54,7 @@ function listCountryOptions(series: SeriesRef): CompareOption[] {
 export function listCountrySections(seriesList: SeriesRef[], latestSeries: LatestSeries[]): CompareSection[] {
   return groups(seriesList, getCountryPattern).flatMap(([, indicatorSeries]) => {
     // A loaded euro area series knows its own key; from a country's series it can only be guessed.
-    const series = indicatorSeries.find(({ area }) => EURO_AREA_CODES.includes(area?.code ?? "")) ?? indicatorSeries[0];
+    const series = indicatorSeries.find(isEuroArea) ?? indicatorSeries[0];
     const euroAreaKey = series && getEuroAreaKey(series);
     if (!euroAreaKey) return [];
     const euroAreaOption = { ...resolveAlternateKey(euroAreaKey, latestSeries), label: "Euro area", areaCode: "U2" };

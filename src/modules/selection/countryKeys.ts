@@ -1,13 +1,12 @@
-import type { SeriesRef } from "../api/types";
-import { fillCountryPattern, findBasketItem } from "../baskets/baskets";
+import type { LatestSeries, SeriesRef } from "../api/types";
+import { fillCountryPattern, findBasketItem, pickItemSeries } from "../baskets/baskets";
 import { EU_COUNTRIES, EURO_AREA_CODES, type Country } from "../series/countries";
-import { matchesKeyPattern } from "../series/keys";
 
 /** Returns the key of the same indicator with `{area}` in the position of the country, or null if there is none. */
-export function getCountryPattern({ key, area, dimensions }: SeriesRef): string | null {
+export function getCountryPattern({ key, area, dimensions, isPolicyRate }: SeriesRef): string | null {
   const basketItem = findBasketItem(key);
   if (basketItem) return basketItem.countryPattern ?? null;
-  if (!area) return null;
+  if (!area || isPolicyRate) return null;
   // By position, because the area's code can also occur in a counterpart dimension.
   const segmentIndex = dimensions.findIndex(({ id }) => id === area.dimensionId) + 1;
   return key.split(".").with(segmentIndex, "{area}").join(".");
@@ -22,24 +21,32 @@ export function getCountryKey(series: SeriesRef, country: Country): string | nul
   return countryPattern && fillCountryPattern(countryPattern, [getCountryCode(series, country)]);
 }
 
+export function isEuroArea({ area }: SeriesRef): boolean {
+  return EURO_AREA_CODES.includes(area?.code ?? "");
+}
+
 /** Outside the baskets this is a key pattern, because each dataset has its own code for the euro area. */
 export function getEuroAreaKey(series: SeriesRef): string | null {
   const countryPattern = getCountryPattern(series);
   if (!countryPattern) return null;
-  if (series.area && EURO_AREA_CODES.includes(series.area.code)) return series.key;
+  if (isEuroArea(series)) return series.key;
   return findBasketItem(series.key)?.key ?? fillCountryPattern(countryPattern, EURO_AREA_CODES);
 }
 
-/** Returns the keys of the indicator for the EU countries and the euro area, or null if it has no country series. */
-export function getByCountryKeys(series: SeriesRef): string[] | null {
+/**
+ * Returns the keys of the indicator for the EU countries and the euro area, or null if it has no country series.
+ * `latestSeries` decides between a basket item's key and its alternate key.
+ */
+export function getByCountryKeys(series: SeriesRef, latestSeries: LatestSeries[]): string[] | null {
   const countryPattern = getCountryPattern(series);
-  const euroAreaKey = getEuroAreaKey(series);
-  if (!countryPattern || !euroAreaKey) return null;
-
+  if (!countryPattern) return null;
   const countryCodes = EU_COUNTRIES.map((country) => getCountryCode(series, country));
-  const euroAreaCodes = euroAreaKey.split(".")[countryPattern.split(".").indexOf("{area}")]?.split("+") ?? [];
-  const keyPattern = fillCountryPattern(countryPattern, [...countryCodes, ...euroAreaCodes]);
-  // The euro area's key of some basket series, such as GDP, differs from a country's in more than the area.
-  const needsOwnKey = findBasketItem(series.key) && !matchesKeyPattern(euroAreaKey, keyPattern);
-  return needsOwnKey ? [fillCountryPattern(countryPattern, countryCodes), euroAreaKey] : [keyPattern];
+  const basketItem = findBasketItem(series.key);
+  if (!basketItem) {
+    const euroAreaCodes = series.area && isEuroArea(series) ? [series.area.code] : EURO_AREA_CODES;
+    return [fillCountryPattern(countryPattern, [...countryCodes, ...euroAreaCodes])];
+  }
+  // The server prefetches exactly these two. The euro area's key can differ in more than the area, as it does for GDP.
+  const euroAreaSeries = isEuroArea(series) ? series : pickItemSeries(basketItem, latestSeries);
+  return [fillCountryPattern(countryPattern, countryCodes), (euroAreaSeries ?? basketItem).key];
 }

@@ -1,10 +1,9 @@
+import { TODAY } from "../../../dev/fixtures/chart";
 import { buildSeries } from "../../../dev/fixtures/series";
 import { resolveRange, sliceObservations } from "./range";
 
-const TODAY = "2027-01-08";
-
 function getPeriods(series, range) {
-  return sliceObservations(series, resolveRange(range, [series], TODAY)).map(({ period }) => period);
+  return sliceObservations(series, resolveRange(range, [series], TODAY), TODAY).map(({ period }) => period);
 }
 
 it("counts a preset back from the last value of a discontinued series", () => {
@@ -42,4 +41,10 @@ it("has no fixed refinancing rate during the variable rate tenders", () => {
   );
 
   expect(getPeriods(series, { start: "2003-01-01", end: "2005-01-01" })).toEqual([]);
+});
+
+it("has no rate in force in a range after today", () => {
+  const series = buildSeries({ "2026-09-16": 2.5 }, { isEventSeries: true });
+
+  expect(getPeriods(series, { start: "2030-01-01", end: "2031-01-01" })).toEqual([]);
 });

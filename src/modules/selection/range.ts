@@ -47,23 +47,25 @@ export function resolveRange(range: Range, seriesList: Series[], today: IsoDate)
   return { start: presetStart > start ? presetStart : start, end };
 }
 
-function isInForceOn(series: Series, observation: Observation, date: IsoDate): boolean {
+function isInForceOn(series: Series, observation: Observation, date: IsoDate, today: IsoDate): boolean {
   const suspension = getSuspension(series);
   const isSuspended = suspension !== null && suspension.start <= date && date <= suspension.end;
-  return series.isEventSeries && hasValue(observation) && !isSuspended;
+  return series.isEventSeries && hasValue(observation) && !isSuspended && date <= today;
 }
 
 /**
  * Returns the observations whose periods overlap `interval`.
  * For an event series, that includes the earlier observation that is still in force on the first day.
  */
-export function sliceObservations(series: Series, interval: DateInterval): Observation[] {
+export function sliceObservations(series: Series, interval: DateInterval, today: IsoDate): Observation[] {
   const { observations } = series;
   const startIndex = periodEndBisector.left(observations, interval.start);
   const endIndex = periodStartBisector.right(observations, interval.end);
   const earlier = observations[startIndex - 1];
   const includesEarlier =
-    earlier && observations[startIndex]?.period !== interval.start && isInForceOn(series, earlier, interval.start);
+    earlier &&
+    observations[startIndex]?.period !== interval.start &&
+    isInForceOn(series, earlier, interval.start, today);
   return observations.slice(includesEarlier ? startIndex - 1 : startIndex, endIndex);
 }
 

@@ -36,7 +36,7 @@ export function buildSelectionData(
     seriesList: seriesList.map((series) => ({
       ...series,
       history: series.observations,
-      observations: sliceObservations(series, interval),
+      observations: sliceObservations(series, interval, today),
     })),
     interval,
     today,

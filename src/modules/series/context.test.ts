@@ -1,9 +1,9 @@
 import { array, assert, integer, option, property } from "fast-check";
+import { TODAY } from "../../../dev/fixtures/chart";
 import { buildCountrySeries } from "../../../dev/fixtures/series";
 import { formatPeriod } from "../format/date";
 import { describeContext } from "./context";
 
-const TODAY = "2027-01-08";
 const POLICY_RATE = { isPolicyRate: true, decimals: 2 };
 
 function getContext(valueByPeriod, overrides = {}) {

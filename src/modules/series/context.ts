@@ -5,8 +5,8 @@ import { createActualValueFilter } from "./observations";
 import { addToDate, parsePeriod, type IsoDate } from "./period";
 import { describeLastMove } from "./policyRate";
 
-/** A high or a low is notable if it beats this many observations and the values of a whole year. */
-const MIN_BEATEN_COUNT = 4;
+/** A high or a low is notable if it exceeds this many observations and the values of a whole year. */
+const MIN_EXCEEDED_COUNT = 4;
 
 function describeExtreme(series: Series, today: IsoDate): string | null {
   const earlier = series.observations.filter(createActualValueFilter(today));
@@ -18,15 +18,18 @@ function describeExtreme(series: Series, today: IsoDate): string | null {
   const latestValue = roundToDecimals(latest.value, series.decimals);
   const getDirection = (value: number): number => Math.sign(latestValue - roundToDecimals(value, series.decimals));
   const direction = getDirection(previous.value);
-  const unbeatenIndex = earlier.findLastIndex(({ value }) => getDirection(value) !== direction);
-  const unbeaten = earlier[unbeatenIndex];
+  const previousExtremeIndex = earlier.findLastIndex(({ value }) => getDirection(value) !== direction);
+  const previousExtreme = earlier[previousExtremeIndex];
 
   const yearEarlier = addToDate(parsePeriod(latest.period).start, { years: -1 });
-  const beatenCount = earlier.length - 1 - unbeatenIndex;
-  const isNotable = beatenCount >= MIN_BEATEN_COUNT && parsePeriod((unbeaten ?? first).period).start <= yearEarlier;
+  const exceededCount = earlier.length - 1 - previousExtremeIndex;
+  const isNotable =
+    exceededCount >= MIN_EXCEEDED_COUNT && parsePeriod((previousExtreme ?? first).period).start <= yearEarlier;
   if (direction === 0 || !isNotable) return null;
 
-  const since = unbeaten ? formatPeriod(unbeaten.period) : `the series began in ${first.period.slice(0, 4)}`;
+  const since = previousExtreme
+    ? formatPeriod(previousExtreme.period)
+    : `the series began in ${first.period.slice(0, 4)}`;
   return `${direction > 0 ? "Highest" : "Lowest"} since ${since}`;
 }
 

@@ -9,6 +9,6 @@ export function toLatestSeries(series: Series, today: IsoDate): LatestSeries | n
   if (!latestPair) return null;
   const sparklineRange = ["D", "W"].includes(series.frequency) && !series.isPolicyRate ? "1Y" : "5Y";
   const { start } = resolveRange(sparklineRange, [series], today);
-  const sparkline = sliceObservations(series, { start, end: parsePeriod(latestPair.latest.period).end });
+  const sparkline = sliceObservations(series, { start, end: parsePeriod(latestPair.latest.period).end }, today);
   return { ...series, ...latestPair, sparkline };
 }

@@ -1,7 +1,6 @@
+import { TODAY } from "../../../dev/fixtures/chart";
 import { buildObservations, buildSeries } from "../../../dev/fixtures/series";
 import { findLatestPair, isDiscontinued } from "./observations";
-
-const TODAY = "2027-01-08";
 
 describe("findLatestPair", () => {
   it("skips null values", () => {

@@ -1,6 +1,8 @@
 import type { Observation } from "../api/types";
+import { isProjection } from "./observations";
+import type { IsoDate } from "./period";
 
-const NORMAL_LABEL = "Normal";
+export const NORMAL_LABEL = "Normal";
 
 const STATUS_LABELS: Record<string, string> = {
   "": NORMAL_LABEL,
@@ -32,6 +34,11 @@ export function getStatusLabel({ value, status }: Observation): string {
 export function getNotableStatusLabel(observation: Observation): string | null {
   const label = getStatusLabel(observation);
   return label === NORMAL_LABEL ? null : label;
+}
+
+/** Like `getNotableStatusLabel`, but also marks a future period to which the ECB gives the status Normal. */
+export function getTableStatusLabel(observation: Observation, projectionCutoff: IsoDate): string | null {
+  return getNotableStatusLabel(observation) ?? (isProjection(observation, projectionCutoff) ? "Projection" : null);
 }
 
 /** Returns "revised from 2.1", or null if the value was not revised or the revision is too small to show. */

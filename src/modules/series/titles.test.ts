@@ -28,6 +28,15 @@ it("labels series of one title by the dimension that differs", () => {
   ]);
 });
 
+it("names a dimension that differs between countries", () => {
+  const seriesList = [
+    { ...buildVariant("X.M.DE", "Monthly"), area: germany.area },
+    { ...buildVariant("X.A.FR", "Annual"), area: france.area },
+  ];
+
+  expect(getDistinguishingLabels(seriesList)).toEqual(["Germany · Monthly", "France · Annual"]);
+});
+
 it("labels by key when nothing else differs", () => {
   expect(getDistinguishingLabels([buildVariant("X.D", "Daily"), buildVariant("X.B", "Daily")])).toEqual(["X.D", "X.B"]);
 });

@@ -1,6 +1,7 @@
-import { rollup } from "d3-array";
+import { group, rollup } from "d3-array";
 import type { SeriesRef } from "../api/types";
 import { findBasketItem } from "../baskets/baskets";
+import { countDistinct } from "../collections";
 import { joinParts } from "../format/text";
 import { findDimension } from "./dimensions";
 
@@ -17,6 +18,18 @@ export function getTitleWithArea(series: SeriesRef): string {
 }
 
 /**
+ * Among countries, the area alone tells series of one title apart, and would hide that their sectors or maturities
+ * differ too. Geography and currency follow the country, and a basket's series differ in nothing that matters.
+ */
+function describeBreakdown(series: SeriesRef, sameTitleSeries: SeriesRef[]): string {
+  if (findBasketItem(series.key) || countDistinct(sameTitleSeries, ({ area }) => area?.name) === 1) return "";
+  const varyingDimensions = series.dimensions
+    .filter(({ id, isGeography }) => !isGeography && !id.includes("CURRENCY"))
+    .filter(({ id }) => countDistinct(sameTitleSeries, (other) => findDimension(other, id)?.label) > 1);
+  return joinParts(...varyingDimensions.map(({ label }) => label));
+}
+
+/**
  * Returns one label per series, made of what differs between them: "Germany" among countries,
  * "Core inflation · Italy" among indicators and countries. Labels are distinct if the keys are.
  */
@@ -26,7 +39,13 @@ export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
   const leadingParts = [seriesList.map(getIndicatorTitle), seriesList.map((series) => series.area?.name)].filter(
     (parts) => new Set(parts).size > 1,
   );
-  let labels = seriesList.map((_, index) => joinParts(...leadingParts.map((parts) => parts[index])));
+  const seriesByTitle = group(seriesList, getIndicatorTitle);
+  let labels = seriesList.map((series, index) =>
+    joinParts(
+      ...leadingParts.map((parts) => parts[index]),
+      describeBreakdown(series, seriesByTitle.get(getIndicatorTitle(series)) ?? []),
+    ),
+  );
 
   const dimensionIds = new Set(seriesList.flatMap((series) => series.dimensions.map(({ id }) => id)));
   const dimensionGetters = [...dimensionIds].map(
@@ -37,7 +56,7 @@ export function getDistinguishingLabels(seriesList: SeriesRef[]): string[] {
   for (const getPart of [...dimensionGetters, (series: SeriesRef) => series.key]) {
     const countByLabel = rollup(
       labels,
-      (group) => group.length,
+      (equalLabels) => equalLabels.length,
       (label) => label,
     );
     if (countByLabel.size === labels.length) break;

@@ -1,7 +1,7 @@
 import type { SeriesRef } from "../api/types";
+import { countDistinct } from "../collections";
 import { joinParts } from "../format/text";
 import { EURO_AREA_CODES, findEuCountry, NON_EURO_COUNTRY_CODES } from "./countries";
-import { countDistinct } from "./seriesList";
 
 export function isInDomesticCurrency(series: SeriesRef): boolean {
   return series.currency === "XDC";

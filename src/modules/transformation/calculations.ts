@@ -11,7 +11,7 @@ const periodBisector = bisector((observation: Observation) => observation.period
 
 type Operation = (value: number, baseValue: number) => number | null;
 
-/** In a daily series the nearest trading day stands in for a closed one. Other periods must match exactly. */
+/** In a daily series an adjacent trading day stands in for a closed one. Other periods must match exactly. */
 function getToleranceDays(series: Series): number {
   return series.frequency === "D" ? MAX_CLOSURE_DAYS : 0;
 }
@@ -85,7 +85,7 @@ export function computeDifferences(minuend: Series, subtrahend: Series): Observa
   return minuend.observations.flatMap((first) => {
     const second = subtrahendByPeriod.get(first.period);
     if (!second) return [];
-    // A difference is no firmer than the less certain of its two values.
+    // Status precedence: forecast, then any other status that is not normal.
     const statuses = [first.status, second.status].filter((status) => status && status !== "A");
     const status = statuses.includes("F") ? "F" : (statuses[0] ?? "A");
     return deriveObservation({ ...first, status }, second.value, subtractValues);

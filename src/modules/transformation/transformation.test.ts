@@ -91,6 +91,12 @@ describe("index", () => {
   it("names its base period in the unit", () => {
     expect(transformSeries("index", [buildSeries({ "2026-03": 2 })]).seriesList[0].unit).toBe("Index, Mar 2026 = 100");
   });
+
+  it("names the base period of each frequency in the unit", () => {
+    const seriesList = [buildSeries({ "2025-06": 2 }), buildSeries({ 2025: 8 }, { key: "X.A" })];
+
+    expect(transformSeries("index", seriesList).seriesList[0].unit).toBe("Index, Jun 2025 or 2025 = 100");
+  });
 });
 
 describe("difference", () => {

@@ -1,8 +1,8 @@
 import type { Series } from "../api/types";
 import { formatPeriod } from "../format/date";
 import type { Transformation } from "../selection/selection";
+import { findOldestFetch } from "../series/fetchTime";
 import type { DateInterval } from "../series/period";
-import { findOldestFetch } from "../series/seriesList";
 import { getDistinguishingLabels, getIndicatorTitle, getSelectionTitle } from "../series/titles";
 import { isInDomesticCurrency } from "../series/units";
 import {
@@ -82,12 +82,15 @@ function transformEach(
   };
 }
 
+function formatIndexUnit(basePeriods: string[]): string {
+  return `Index, ${[...new Set(basePeriods)].map(formatPeriod).join(" or ")} = 100`;
+}
+
 function transformToIndex(source: TitledSeriesList, interval: DateInterval): TitledSeriesList {
   const baseDate = findIndexBaseDate(source.seriesList, interval);
-  const [basePeriod = baseDate, ...otherBasePeriods] = new Set(
-    source.seriesList.flatMap((series) => findIndexBase(series, baseDate)?.period ?? []),
-  );
-  const unit = `Index, ${formatPeriod(otherBasePeriods.length === 0 ? basePeriod : baseDate)} = 100`;
+  // Series of different frequencies have different base periods, but one unit, so that they share an axis.
+  const basePeriods = source.seriesList.flatMap((series) => findIndexBase(series, baseDate)?.period ?? []);
+  const unit = formatIndexUnit(basePeriods.length > 0 ? basePeriods : [baseDate]);
   return transformEach(source, "rebased", (series) => ({
     ...getRatioFormat(unit),
     observations: computeIndex(series, baseDate),

@@ -5,16 +5,18 @@ import { Notice } from "../../components/Notice";
 import { useStorageNotice } from "../../components/saved/useStorageNotice";
 import { Screen } from "../../components/Screen";
 import { ScreenScrollView } from "../../components/ScreenScrollView";
-import { useAppSelector } from "../../store/hooks";
+import { formatCount } from "../../modules/format/count";
+import { useAppSelector, useSettings } from "../../store/hooks";
 import { SelectionList } from "./components/SelectionList";
 
 function InvalidRecordsNotice(): ReactElement | null {
   const recordCount = useAppSelector((state) => state.savedSelections.invalidRecords.length);
+  const { decimalSeparator } = useSettings();
   if (recordCount === 0) return null;
   return (
     <Notice
       icon="alert-circle-outline"
-      message={`${recordCount} saved ${recordCount === 1 ? "selection" : "selections"} could not be read.`}
+      message={`${formatCount(recordCount, "saved selection", decimalSeparator)} could not be read.`}
       detail="Nothing was deleted from this device."
     />
   );

@@ -3,8 +3,8 @@ import type { RequestFailure } from "../../modules/api/client";
 import type { LatestSeries, Series } from "../../modules/api/types";
 import { filterSeriesByKeys, type SavedSelection } from "../../modules/saved/savedSelection";
 import { pickFigure, pickTransformedFigure, type SelectionFigure } from "../../modules/saved/selectionFigure";
+import { findOldestFetch } from "../../modules/series/fetchTime";
 import { findUnresolvedKeys } from "../../modules/series/keys";
-import { findOldestFetch } from "../../modules/series/seriesList";
 import { useToday } from "../../store/hooks";
 import { useResources, type LoadState, type Resources } from "../../store/resources/useResources";
 

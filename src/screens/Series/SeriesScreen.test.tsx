@@ -81,6 +81,27 @@ describe("the table", () => {
   });
 });
 
+it("marks a future period with the status Normal as a projection in the table", async () => {
+  app.api.setSeries([buildCountrySeries("U2", { "2026-12": 2, "2027-06": 1.8 })]);
+
+  await openSelection(`key=${INFLATION_KEY}&view=table`);
+
+  expect(screen.getByText("Projection")).toBeOnTheScreen();
+});
+
+it("does not return to a difference that a third series ended", async () => {
+  const [germany, italy, austria] = ["DE", "IT", "AT"].map((code) => buildCountrySeries(code, { "2026-12": 2 }));
+  app.api.setSeries([germany, italy, austria]);
+  await openSelection(`key=${italy.key}&key=${germany.key}&transformation=difference`);
+  await pressControl("button", "Compare");
+  await pressControl("checkbox", "Austria");
+  await pressControl("button", "Done");
+
+  await pressControl("button", "Remove Italy");
+
+  expect(await screen.findByRole("button", { name: "Show as: Level" })).toBeOnTheScreen();
+});
+
 it("makes no request when the tab or the range changes", async () => {
   await openSelection(`key=${USD_KEY}`);
 

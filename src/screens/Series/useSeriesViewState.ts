@@ -26,8 +26,6 @@ export function useSeriesViewState(params: SeriesParams): SeriesViewResult {
     view: params.view ?? "chart",
     transformation: params.transformation ?? "level",
   });
-  const changeSelection = (changes: Partial<Selection>): void =>
-    setRequestedSelection((current) => ({ ...current, ...changes }));
   const [pickedKeys, setPickedKeys] = useState<string[] | null>(null);
   const [mapPeriod, setMapPeriod] = useState<string | null>(null);
 
@@ -43,6 +41,13 @@ export function useSeriesViewState(params: SeriesParams): SeriesViewResult {
     () => (isReady ? buildSelectionData(sourceSeries, { range, transformation }, today) : null),
     [isReady, sourceSeries, range, transformation, today],
   );
+
+  function changeSelection(changes: Partial<Selection>): void {
+    // A transformation that no longer suits the series must not come back with other keys.
+    const appliedFields = changes.seriesKeys && data ? { transformation: data.transformation } : {};
+    setRequestedSelection((current) => ({ ...current, ...appliedFields, ...changes }));
+  }
+
   if (!data || !origin) return { seriesKeys, changeSelection, resources, viewState: null };
 
   const mapUnavailableReason = getMapUnavailableReason(data.seriesList);

@@ -5,7 +5,7 @@ import { shallowEqual } from "react-redux";
 import type { RequestFailure } from "../../modules/api/client";
 import { getRequestKey, type PayloadByRoute, type Route } from "../../modules/api/resources";
 import type { DataOrigin } from "../../modules/api/types";
-import { findOldestFetch } from "../../modules/series/seriesList";
+import { findOldestFetch } from "../../modules/series/fetchTime";
 import { useAppDispatch, useAppSelector } from "../hooks";
 import { isSuperseded, resolveEntries } from "./entries";
 import { subscriptionEnded, subscriptionStarted } from "./resourcesSlice";

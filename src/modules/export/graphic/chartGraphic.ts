@@ -2,11 +2,11 @@ import { LIGHT_COLORS } from "../../../theme/colors";
 import { renderChart, type ChartImage } from "../../chart/renderChart";
 import { renderDot } from "../../chart/renderShapes";
 import { assignSeriesColors } from "../../chart/seriesColors";
+import { findSharedValue } from "../../collections";
 import { FREQUENCY_LABELS } from "../../format/date";
 import { joinParts } from "../../format/text";
 import type { DisplayedSeries, SelectionData } from "../../selection/selectionData";
 import { getProjectionCutoff, hasValue, isProjection } from "../../series/observations";
-import { findSharedValue } from "../../series/seriesList";
 import { renderElement, renderSvg, renderText } from "../../svg/markup";
 import { estimateTextWidth } from "../../svg/textWidth";
 import { describePeriods } from "../captions";
@@ -22,7 +22,7 @@ const LEGEND = { lineHeight: 16, textInset: 15, rowGap: 6, swatchRadius: 4.5 };
 
 const { figure, strong, muted } = SVG_TEXT_STYLES;
 
-interface LegendEntry {
+interface ExportLegendEntry {
   color: string;
   label: string;
   detail: string;
@@ -42,7 +42,7 @@ function renderKeyFigures(series: DisplayedSeries, request: ExportRequest, width
   return { svg: renderSvg(width, KEY_FIGURES_HEIGHT, elements), width, height: KEY_FIGURES_HEIGHT };
 }
 
-function listLegendEntries(request: ExportRequest): LegendEntry[] {
+function listLegendEntries(request: ExportRequest): ExportLegendEntry[] {
   const { data, pickedKeys } = request;
   const colorByKey = assignSeriesColors(data, pickedKeys, LIGHT_COLORS);
   const entries = data.seriesList.flatMap((series) => {
@@ -58,7 +58,7 @@ function listLegendEntries(request: ExportRequest): LegendEntry[] {
 }
 
 function renderLegendEntry(
-  { color, label, detail }: LegendEntry,
+  { color, label, detail }: ExportLegendEntry,
   width: number,
 ): { elements: string[]; height: number } {
   const { lineHeight, textInset, rowGap, swatchRadius } = LEGEND;
@@ -72,7 +72,7 @@ function renderLegendEntry(
   };
 }
 
-function renderLegend(entries: LegendEntry[], width: number): ChartImage {
+function renderLegend(entries: ExportLegendEntry[], width: number): ChartImage {
   const textWidths = entries.flatMap(({ label, detail }) => [
     estimateTextWidth(label, strong["font-size"]),
     estimateTextWidth(detail, muted["font-size"]),

@@ -6,7 +6,7 @@ import { formatFigure } from "../../format/figure";
 import type { DecimalSeparator } from "../../format/number";
 import { buildChoropleth, type Choropleth } from "../../map/choropleth";
 import { buildMapDrawing } from "../../map/drawing";
-import { buildLegend, getClassColor, type LegendEntry } from "../../map/legend";
+import { buildLegend, getClassColor, type ClassLegendEntry } from "../../map/legend";
 import { renderMapSvg } from "../../map/mapSvg";
 import type { RankingRow } from "../../map/ranking";
 import { renderElement, renderSvg, renderText } from "../../svg/markup";
@@ -60,7 +60,7 @@ function renderRanking(
 }
 
 /** As wide as the map, unless the labels need more. */
-function renderLegend(entries: LegendEntry[]): ChartImage {
+function renderLegend(entries: ClassLegendEntry[]): ChartImage {
   const { height, swatchHeight, swatchGap, baseline, labelGap } = LEGEND;
   const labels = entries.map(({ label }) => label);
   const entryWidth = Math.max(MAP_SIZE.width / entries.length, estimateMaxWidth(labels, muted["font-size"]) + labelGap);

@@ -6,7 +6,9 @@ import { formatNumber, type DecimalSeparator } from "../../format/number";
 import { joinParts } from "../../format/text";
 import type { DisplayedSeries } from "../../selection/selectionData";
 import { buildTableRows, type TableRow } from "../../selection/tableRows";
-import { getStatusLabel } from "../../series/status";
+import { getProjectionCutoff } from "../../series/observations";
+import type { IsoDate } from "../../series/period";
+import { getTableStatusLabel, NORMAL_LABEL } from "../../series/status";
 import { estimateTextWidth } from "../../svg/textWidth";
 import { describeStatusMarks, getStatusMark } from "../captions";
 import { splitToFitWidth } from "../layout";
@@ -28,8 +30,10 @@ function describeRowCount(shownCount: number, totalCount: number, noun: string, 
 
 function buildSingleTable(
   { observations, unit, decimals, key }: DisplayedSeries,
+  today: IsoDate,
   separator: DecimalSeparator,
 ): Section {
+  const projectionCutoff = getProjectionCutoff(today);
   const shownObservations = observations.slice(-MAX_PDF_ROW_COUNT).reverse();
   return buildTableSection({
     heading: "Observations",
@@ -39,7 +43,7 @@ function buildSingleTable(
     rows: shownObservations.map((observation) => [
       { text: formatPeriod(observation.period) },
       { text: formatNumber(observation.value, decimals, separator) },
-      { text: getStatusLabel(observation) },
+      { text: getTableStatusLabel(observation, projectionCutoff) ?? NORMAL_LABEL },
     ]),
   });
 }
@@ -98,8 +102,12 @@ function buildComparisonTables(seriesList: DisplayedSeries[], separator: Decimal
 }
 
 /** Lists the newest observations first, in at most `MAX_PDF_ROW_COUNT` rows. */
-export function buildObservationTables(seriesList: DisplayedSeries[], separator: DecimalSeparator): Section[] {
+export function buildObservationTables(
+  seriesList: DisplayedSeries[],
+  today: IsoDate,
+  separator: DecimalSeparator,
+): Section[] {
   return seriesList.length > 1
     ? buildComparisonTables(seriesList, separator)
-    : seriesList.map((series) => buildSingleTable(series, separator));
+    : seriesList.map((series) => buildSingleTable(series, today, separator));
 }

@@ -1,10 +1,9 @@
-import { sort } from "d3-array";
 import type { EmbeddedFont } from "../../../adapters/exportAdapter";
 import { buildLogoSvg } from "../../../theme/logo";
-import { canPickSeries } from "../../chart/seriesColors";
+import { sortForLegend } from "../../chart/legend";
+import { findSharedValue } from "../../collections";
 import { joinParts } from "../../format/text";
 import type { DisplayedSeries } from "../../selection/selectionData";
-import { findSharedValue } from "../../series/seriesList";
 import { describeFetchTime, describeSource, getExportTitle } from "../captions";
 import type { ExportRequest } from "../exportRequest";
 import { buildChartGraphic } from "../graphic/chartGraphic";
@@ -110,12 +109,11 @@ function buildPages(request: ExportRequest, title: string, sections: Section[]):
 export function buildReportHtml(request: ExportRequest, fonts: EmbeddedFont[]): string {
   const { data, decimalSeparator } = request;
   const title = getExportTitle(data);
-  // Many series arrive in the order of their codes, in which a reader cannot find a name.
-  const seriesList = canPickSeries(data) ? sort(data.seriesList, ({ label }) => label) : data.seriesList;
+  const seriesList = sortForLegend(data.seriesList);
   const sections = [
     ...buildGraphicSections(request, title),
     ...(seriesList.length > 1 ? [buildKeyFigureTable(seriesList, request)] : []),
-    ...buildObservationTables(seriesList, decimalSeparator),
+    ...buildObservationTables(seriesList, data.today, decimalSeparator),
   ];
   return html`<!doctype html>
     <html lang="en">

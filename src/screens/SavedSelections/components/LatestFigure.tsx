@@ -9,12 +9,11 @@ import { Sparkline } from "../../../components/Sparkline";
 import { Text } from "../../../components/Text";
 import type { RequestFailure } from "../../../modules/api/client";
 import { formatPeriod } from "../../../modules/format/date";
-import { joinParts } from "../../../modules/format/text";
+import { joinParts, preventLineBreaks } from "../../../modules/format/text";
 import { getNotableStatusLabel } from "../../../modules/series/status";
 import { SPACING } from "../../../theme/metrics";
 import type { FigureState } from "../useSelectionFigures";
 
-const NO_BREAK_SPACE = "\u00A0";
 const SPARKLINE_SIZE = { width: 112, height: 32 };
 
 function describeFailure(reason: RequestFailure["reason"]): string {
@@ -47,7 +46,7 @@ export function LatestFigure({ figure, failureReason }: Omit<FigureState, "refre
 
   const { series, label } = figure;
   const { latest, previous } = series;
-  const periodText = formatPeriod(latest.period).replaceAll(" ", NO_BREAK_SPACE);
+  const periodText = preventLineBreaks(formatPeriod(latest.period));
   return (
     <View>
       <Text variant="smallStrong" color="textMuted">

@@ -5,7 +5,9 @@ import { SourceNote } from "../../../components/DataOriginText";
 import { LoadStateView } from "../../../components/LoadStateView";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { useRefreshControl } from "../../../components/useRefreshControl";
+import { formatCount } from "../../../modules/format/count";
 import type { SavedSelection } from "../../../modules/saved/savedSelection";
+import { useSettings } from "../../../store/hooks";
 import { SPACING } from "../../../theme/metrics";
 import { useFigureSources } from "../useSelectionFigures";
 import { SelectionCard } from "./SelectionCard";
@@ -17,6 +19,7 @@ interface SelectionListProps {
 
 export function SelectionList({ records, storageNotices }: SelectionListProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { decimalSeparator } = useSettings();
   const sources = useFigureSources(records);
   const refreshControl = useRefreshControl(sources.refresh);
   const listRef = useRef<FlatList<SavedSelection>>(null);
@@ -31,7 +34,7 @@ export function SelectionList({ records, storageNotices }: SelectionListProps): 
   const header = (
     <>
       {storageNotices}
-      <SectionTitle title={records.length === 1 ? "1 selection" : `${records.length} selections`} />
+      <SectionTitle title={formatCount(records.length, "selection", decimalSeparator)} />
     </>
   );
 

@@ -145,14 +145,22 @@ describe("range", () => {
     expect(screen.getByRole("button", { name: "Apply" })).toBeDisabled();
   });
 
-  it("stays usable when it holds no data", async () => {
-    await openChart(USD_KEY);
+  describe("with no data", () => {
+    beforeEach(async () => {
+      await openChart(USD_KEY);
+      await enterCustomRange("1990-01-01", "1990-12-31");
+      await pressControl("button", "Apply");
+    });
 
-    await enterCustomRange("1990-01-01", "1990-12-31");
-    await pressControl("button", "Apply");
-    expect(screen.getByText("No data for this selection.")).toBeOnTheScreen();
-    await pressControl("radio", "Max");
-    expect(screen.getByText("High 1.0844")).toBeOnTheScreen();
+    it("says so", () => {
+      expect(screen.getByText("No data for this selection.")).toBeOnTheScreen();
+    });
+
+    it("can be replaced with a preset", async () => {
+      await pressControl("radio", "Max");
+
+      expect(screen.getByText("High 1.0844")).toBeOnTheScreen();
+    });
   });
 });
 

@@ -1,13 +1,14 @@
-import { sort } from "d3-array";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { RowGroup } from "../../../components/Card";
 import { getFlagCode } from "../../../components/Flag";
 import { Text } from "../../../components/Text";
 import { showToast } from "../../../components/Toast";
+import { sortForLegend } from "../../../modules/chart/legend";
 import { canPickSeries, MAX_COLORED_SERIES_COUNT, togglePick } from "../../../modules/chart/seriesColors";
 import { removeSeriesKey } from "../../../modules/selection/seriesKeys";
 import { SPACING } from "../../../theme/metrics";
+import { useLayoutClass } from "../../../theme/useLayoutClass";
 import type { SeriesViewProps } from "../types";
 import { LegendRow } from "./LegendRow";
 import { LegendEntriesContext } from "./LegendRowTexts";
@@ -20,8 +21,7 @@ const LegendRows = memo(function LegendRows({
 }: SeriesViewProps & Pick<Legend, "colorByKey">): ReactElement {
   const { selection, changeSelection, data, sourceSeries, pickedKeys, setPickedKeys } = viewState;
   const canPick = canPickSeries(data);
-  const showsFlags = new Set(data.seriesList.map(getFlagCode)).size > 1;
-  const seriesList = canPick ? sort(data.seriesList, ({ label }) => label) : data.seriesList;
+  const showsFlags = useLayoutClass() === "regular" && new Set(data.seriesList.map(getFlagCode)).size > 1;
 
   function handleTogglePick(seriesKey: string): void {
     const changedKeys = togglePick(data, pickedKeys, seriesKey);
@@ -36,7 +36,7 @@ const LegendRows = memo(function LegendRows({
           Tap a series to highlight it in the chart.
         </Text>
       )}
-      {seriesList.map((series) => (
+      {sortForLegend(data.seriesList).map((series) => (
         <LegendRow
           key={series.key}
           series={series}

@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { Text } from "../../../components/Text";
 import { buildLatestReadout } from "../../../modules/chart/legend";
 import type { Readout } from "../../../modules/chart/readout";
+import { findSharedValue } from "../../../modules/collections";
 import { formatPeriod } from "../../../modules/format/date";
 import { joinParts } from "../../../modules/format/text";
 import type { SelectionData } from "../../../modules/selection/selectionData";
-import { findSharedValue } from "../../../modules/series/seriesList";
 
 interface ComparisonHeadlineProps {
   data: SelectionData;

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import { Chip } from "../../../components/Chip";
@@ -7,12 +6,11 @@ import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { Text } from "../../../components/Text";
 import type { Readout } from "../../../modules/chart/readout";
 import { getMapCaption } from "../../../modules/map/choropleth";
-import { getByCountryKeys } from "../../../modules/selection/countryKeys";
-import type { SeriesParams } from "../../../routes/types";
 import { ChartTab } from "../chart/ChartTab";
 import { MapTab } from "../map/MapTab";
 import { TableTab } from "../table/TableTab";
-import type { SeriesViewProps, SeriesViewState } from "../types";
+import type { SeriesViewProps } from "../types";
+import { useByCountryAction } from "../useByCountryAction";
 import { ComparisonHeadline } from "./ComparisonHeadline";
 import { Metadata } from "./Metadata";
 import { SelectionNotices } from "./SelectionNotices";
@@ -24,17 +22,6 @@ interface SelectionContentProps extends SeriesViewProps {
   repeatsTitle: boolean;
   onRefresh: () => Promise<void>;
   onOpenFullScreen: () => void;
-}
-
-/** Returns the action that opens the map of the first series' indicator, or null if there is no other to open. */
-function useByCountryAction({ selection, sourceSeries }: SeriesViewState): (() => void) | null {
-  const navigation = useNavigation();
-  const seriesKeys = sourceSeries[0] && getByCountryKeys(sourceSeries[0]);
-  if (!seriesKeys || selection.transformation === "difference" || String(seriesKeys) === String(selection.seriesKeys)) {
-    return null;
-  }
-  const params: SeriesParams = { ...selection, seriesKeys, view: "map" };
-  return () => navigation.dispatch(StackActions.push("Series", params));
 }
 
 export function SelectionContent({

@@ -7,7 +7,7 @@ import { Text } from "../../../components/Text";
 import type { Readout } from "../../../modules/chart/readout";
 import { describePeriod } from "../../../modules/format/date";
 import { formatFigure } from "../../../modules/format/figure";
-import { joinParts } from "../../../modules/format/text";
+import { joinParts, preventLineBreaks } from "../../../modules/format/text";
 import type { DisplayedSeries } from "../../../modules/selection/selectionData";
 import { describeContext } from "../../../modules/series/context";
 import { findLatestPair } from "../../../modules/series/observations";
@@ -61,7 +61,7 @@ export function SeriesHeadline({ series, readout, showsPercent, action }: Series
             {joinParts(
               series.area?.name,
               series.baseUnit,
-              observation && describePeriod(series, observation),
+              observation && preventLineBreaks(describePeriod(series, observation)),
               observation && getNotableStatusLabel(observation),
               readout && revision,
             )}

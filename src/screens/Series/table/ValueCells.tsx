@@ -7,8 +7,9 @@ import { formatPeriod } from "../../../modules/format/date";
 import { formatNumber } from "../../../modules/format/number";
 import { joinParts } from "../../../modules/format/text";
 import type { TableRow } from "../../../modules/selection/tableRows";
-import { describeRevision, getNotableStatusLabel, getStatusLabel } from "../../../modules/series/status";
-import { useSettings } from "../../../store/hooks";
+import { getProjectionCutoff } from "../../../modules/series/observations";
+import { describeRevision, getTableStatusLabel, NORMAL_LABEL } from "../../../modules/series/status";
+import { useSettings, useToday } from "../../../store/hooks";
 import { Cell } from "./Cell";
 import type { TableColumns, ValueColumn } from "./tableLayout";
 
@@ -16,7 +17,7 @@ interface ValueCellProps {
   column: ValueColumn;
   periodLabel: string;
   observation: Observation | null;
-  showsStatus: boolean;
+  statusLabel: string | null;
 }
 
 /** Memoised, so that mounting further columns does not re-render the earlier ones. */
@@ -24,14 +25,12 @@ const ValueCell = memo(function ValueCell({
   column: { series, width },
   periodLabel,
   observation,
-  showsStatus,
+  statusLabel,
 }: ValueCellProps): ReactElement {
   const { decimalSeparator } = useSettings();
   const formatValue = (value: number | null): string => formatNumber(value, series.decimals, decimalSeparator);
   const valueText = formatValue(observation?.value ?? null);
-  const note =
-    observation &&
-    joinParts(showsStatus && getNotableStatusLabel(observation), describeRevision(observation, formatValue));
+  const note = observation && joinParts(statusLabel, describeRevision(observation, formatValue));
   return (
     <Cell width={width} aria-label={joinParts(valueText, note, series.label, periodLabel)}>
       <Text variant="bodyStrong">{valueText}</Text>
@@ -44,15 +43,14 @@ const ValueCell = memo(function ValueCell({
   );
 });
 
-function StatusCell({ observation, width }: { observation: Observation; width: number }): ReactElement {
-  const notableLabel = getNotableStatusLabel(observation);
+function StatusCell({ statusLabel, width }: { statusLabel: string | null; width: number }): ReactElement {
   return (
     <Cell width={width}>
-      {notableLabel ? (
-        <Badge label={notableLabel} />
+      {statusLabel ? (
+        <Badge label={statusLabel} />
       ) : (
         <Text variant="small" color="textMuted">
-          {getStatusLabel(observation)}
+          {NORMAL_LABEL}
         </Text>
       )}
     </Cell>
@@ -69,6 +67,9 @@ export function ValueCells({
   row: { period, observations },
 }: ValueCellsProps): ReactElement {
   const periodLabel = formatPeriod(period);
+  const projectionCutoff = getProjectionCutoff(useToday());
+  const getStatusLabel = (observation?: Observation | null): string | null =>
+    observation ? getTableStatusLabel(observation, projectionCutoff) : null;
   return (
     <>
       {valueColumns.map((column, index) => (
@@ -77,10 +78,10 @@ export function ValueCells({
           column={column}
           periodLabel={periodLabel}
           observation={observations[index] ?? null}
-          showsStatus={statusWidth === null}
+          statusLabel={statusWidth === null ? getStatusLabel(observations[index]) : null}
         />
       ))}
-      {statusWidth !== null && observations[0] && <StatusCell observation={observations[0]} width={statusWidth} />}
+      {statusWidth !== null && <StatusCell statusLabel={getStatusLabel(observations[0])} width={statusWidth} />}
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { least } from "d3-array";
-
 export function countDistinct<Item>(items: Item[], getValue: (item: Item) => unknown): number {
   return new Set(items.map(getValue)).size;
 }
@@ -8,9 +6,4 @@ export function countDistinct<Item>(items: Item[], getValue: (item: Item) => unk
 export function findSharedValue<Item, Value>(items: Item[], getValue: (item: Item) => Value): Value | undefined {
   const [value, ...otherValues] = new Set(items.map(getValue));
   return otherValues.length === 0 ? value : undefined;
-}
-
-/** Data of several parts is as old as the part with the earliest `fetchedAt`. */
-export function findOldestFetch<Item extends { fetchedAt: string }>(items: Item[]): Item | null {
-  return least(items, ({ fetchedAt }) => Date.parse(fetchedAt)) ?? null;
 }
