@@ -7,17 +7,17 @@ export const UNDO_DURATION_MS = 5_000;
 export interface Deletion {
   record: SavedSelection;
   index: number;
-  deletedAt: number;
+  undoDeadline: number;
 }
 
-/** The deletions since the app started that were not undone, newest first. */
+/** The deletions that the latest Undo notice covers, newest first. */
 const initialState: Deletion[] = [];
 
 export const deletionsSlice = createSlice({
   name: "deletions",
   initialState,
   reducers: {
-    deletionStored: (state, { payload: deletion }: PayloadAction<Deletion>) => [deletion, ...state],
+    deletionsStored: (_state, { payload }: PayloadAction<Deletion[]>) => payload,
   },
   extraReducers: (builder) =>
     builder.addCase(selectionInserted, (state, { payload }) =>
@@ -25,4 +25,4 @@ export const deletionsSlice = createSlice({
     ),
 });
 
-export const { deletionStored } = deletionsSlice.actions;
+export const { deletionsStored } = deletionsSlice.actions;

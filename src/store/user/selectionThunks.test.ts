@@ -91,6 +91,14 @@ describe("deleteSelection", () => {
     expect(await harness.saveSelection("wages")).toBe(DUPLICATE_MESSAGE);
   });
 
+  it("reserves the name for as long as the Undo of a second deletion covers it", async () => {
+    harness.currentTime += 4_000;
+    await harness.store.dispatch(deleteSelection(debt.id));
+    harness.currentTime += 4_000;
+
+    expect(await harness.saveSelection("wages")).toBe(DUPLICATE_MESSAGE);
+  });
+
   it("releases the name after 5 s", async () => {
     harness.currentTime += 5_000;
 

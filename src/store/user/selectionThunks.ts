@@ -5,7 +5,7 @@ import { applyVisit, summarizeVisit, type SavedSelection } from "../../modules/s
 import { MAX_SELECTION_KEY_COUNT, type Selection } from "../../modules/selection/selection";
 import { toIsoDate } from "../../modules/series/period";
 import type { AppThunk } from "../createStore";
-import { deletionStored, UNDO_DURATION_MS, type Deletion } from "./deletionsSlice";
+import { deletionsStored, UNDO_DURATION_MS, type Deletion } from "./deletionsSlice";
 import { selectionInserted, selectionRemoved, selectionUpdated } from "./savedSelectionsSlice";
 
 /** Resolves to null once the change is stored, or to the message that says why nothing changed. */
@@ -25,7 +25,7 @@ function commitChange(change: UnknownAction, rollback: UnknownAction): ChangeThu
 
 export function getUndoableDeletions(): AppThunk<Deletion[]> {
   return (_dispatch, getState, { adapters }) =>
-    getState().deletions.filter(({ deletedAt }) => adapters.getCurrentTime() - deletedAt < UNDO_DURATION_MS);
+    getState().deletions.filter(({ undoDeadline }) => adapters.getCurrentTime() < undoDeadline);
 }
 
 /** Validates `name` against the other saved selections, and those whose deletion can still be undone. */
@@ -80,8 +80,13 @@ export function deleteSelection(id: string): ChangeThunk {
     if (!record) return null;
 
     const writeError = await dispatch(commitChange(selectionRemoved(id), selectionInserted({ record, index })));
-    if (!writeError) dispatch(deletionStored({ record, index, deletedAt: adapters.getCurrentTime() }));
-    return writeError;
+    if (writeError) return writeError;
+
+    // One Undo covers this deletion and the recent ones, so their names stay reserved equally long.
+    const undoDeadline = adapters.getCurrentTime() + UNDO_DURATION_MS;
+    const deletions = [{ record, index }, ...dispatch(getUndoableDeletions())];
+    dispatch(deletionsStored(deletions.map((deletion) => ({ ...deletion, undoDeadline }))));
+    return null;
   };
 }
 
