@@ -128,16 +128,29 @@ it("offers CSV instead of a workbook that is too large", async () => {
   await waitForSharedFiles("US dollar_20270108.csv");
 });
 
-it("names the file after the saved selection", async () => {
-  await openDollarRate();
-  await saveSelectionAs("Ανεργία a/b");
-  await pressControl("button", "Back");
-  await openMenuItem("Saved selections");
-  await pressSelectionAction("Ανεργία a/b", "Open");
+describe("the file of a saved selection", () => {
+  beforeEach(async () => {
+    await openDollarRate();
+    await saveSelectionAs("Ανεργία a/b");
+    await pressControl("button", "Back");
+    await openMenuItem("Saved selections");
+    await pressSelectionAction("Ανεργία a/b", "Open");
+  });
 
-  await pressControl("button", "Export CSV");
+  it("has the selection's name", async () => {
+    await pressControl("button", "Export CSV");
 
-  await waitForSharedFiles("Ανεργία a-b_20270108.csv");
+    await waitForSharedFiles("Ανεργία a-b_20270108.csv");
+  });
+
+  it("is named after its content once that differs from what was saved", async () => {
+    await pressControl("button", "Show as: Level");
+    await pressControl("radio", "Index");
+
+    await pressControl("button", "Export CSV");
+
+    await waitForSharedFiles("US dollar, rebased_20270108.csv");
+  });
 });
 
 it("copies the latest figure", async () => {

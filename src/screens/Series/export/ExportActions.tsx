@@ -31,10 +31,13 @@ export function ExportActions({ viewState, savedSelectionId }: ExportActionsProp
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const request: ExportRequest = { data, origin, pickedKeys, mapPeriod, view: selection.view, decimalSeparator };
   const closeSheet = (): void => setIsSheetOpen(false);
+  const showsSavedFigures =
+    savedSelection?.transformation === selection.transformation &&
+    String(savedSelection.seriesKeys) === String(selection.seriesKeys);
 
   const { job, startJob, imageRef } = useExportJob({
     request,
-    name: savedSelection?.name ?? getExportTitle(request.data),
+    name: showsSavedFigures ? savedSelection.name : getExportTitle(data),
     onReady: closeSheet,
     onFailure: (format, retry) => showErrorToast(`The ${FORMAT_NAMES[format]} could not be exported.`, "Retry", retry),
   });
