@@ -20,7 +20,14 @@ export function Chip({ label, icon, trailingIcon, isHighlighted = false, ...prop
     <Touchable style={styles.target} {...props}>
       <View style={[styles.pill, isHighlighted && styles.highlightedPill]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -6,6 +6,7 @@ export const LIGHT_COLORS = {
   surfaceRaised: "#FFFFFF",
   border: "#E3E4E7",
   shadow: "#0F14191F",
+  overflowShadow: "#0F141940",
   text: "#0F1419",
   textMuted: "#63676D",
   /** Lines and fills only: its contrast is too low for text. */
@@ -42,6 +43,7 @@ export const DARK_COLORS: Colors = {
   surfaceRaised: "#39414B",
   border: "#2E353D",
   shadow: "#00000059",
+  overflowShadow: "#000000E6",
   text: "#F4F5F6",
   textMuted: "#9AA1A9",
   accent: "#FF8F27",

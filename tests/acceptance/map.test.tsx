@@ -29,5 +29,7 @@ it("check 11: the map colours the countries in 5 classes, and a tap shows a coun
   expect(countryCountsByClass).toEqual([5, 5, 6, 5, 6]);
 
   await tapMap(ROME);
-  expect(screen.getByRole("status", { name: "Italy" })).toHaveTextContent(/110\.7%Q4 2026 · 13th of 27$/);
+  expect(screen.getByRole("status", { name: "Italy" })).toHaveTextContent(
+    ["Italy", "110.7%", "Q4 2026", "13th of 27"].join(""),
+  );
 });

@@ -1,4 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
+import { hideMessage } from "react-native-flash-message";
 import { useAppDispatch } from "../../store/hooks";
 import { useStorageProblem } from "../../store/user/hooks";
 import type { StorageProblem } from "../../store/user/storageStatusSlice";
@@ -50,6 +52,11 @@ export function useStorageProblemToast(): void {
 export function useStorageNotice(): StorageNotice | null {
   const dispatch = useAppDispatch();
   const problem = useStorageProblem();
+  const isFocused = useIsFocused();
+  // The toast says the same, and can cover the action on a small screen.
+  useEffect(() => {
+    if (problem && isFocused) hideMessage();
+  }, [problem, isFocused]);
   if (!problem) return null;
   const actions: Partial<Record<StorageProblem, NoticeProps["action"]>> = {
     readFailed: { label: "Retry", onPress: () => void dispatch(loadStoredState()) },

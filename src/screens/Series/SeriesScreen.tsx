@@ -6,6 +6,7 @@ import { Screen } from "../../components/Screen";
 import { findBasketItem } from "../../modules/baskets/baskets";
 import type { StackScreenProps } from "../../routes/types";
 import { SPACING } from "../../theme/metrics";
+import { useLayoutClass } from "../../theme/useLayoutClass";
 import { FullScreenChart } from "./chart/FullScreenChart";
 import { CompareSheet } from "./compare/CompareSheet";
 import { SelectionContent } from "./components/SelectionContent";
@@ -16,6 +17,7 @@ import { useSeriesViewState } from "./useSeriesViewState";
 
 export function SeriesScreen({ route: { params } }: StackScreenProps<"Series">): ReactElement {
   const { resources, seriesKeys, changeSelection, viewState } = useSeriesViewState(params);
+  const layoutClass = useLayoutClass();
   const [isCompareOpen, setIsCompareOpen] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isTitleTruncated, setIsTitleTruncated] = useState(false);
@@ -25,7 +27,12 @@ export function SeriesScreen({ route: { params } }: StackScreenProps<"Series">):
 
   const compareButton = resources.items.length > 0 && (
     <View style={styles.compareButton}>
-      <Chip icon="add" label="Compare" isHighlighted onPress={() => setIsCompareOpen(true)} />
+      <Chip
+        icon={layoutClass === "regular" ? "add" : undefined}
+        label="Compare"
+        isHighlighted
+        onPress={() => setIsCompareOpen(true)}
+      />
     </View>
   );
   const actionBar = viewState && (

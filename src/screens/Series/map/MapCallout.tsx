@@ -23,6 +23,7 @@ function CountryValue({ choropleth, country }: { choropleth: Choropleth; country
   const styles = useStyles();
   const { ranking, format, period } = choropleth;
   const row = ranking.find(({ areaCode }) => areaCode === country.code);
+  const rankText = row && describeRank(row, ranking);
   return (
     <>
       <View style={styles.heading}>
@@ -37,11 +38,11 @@ function CountryValue({ choropleth, country }: { choropleth: Choropleth; country
         </Text>
       )}
       <Text variant="small" color="textMuted">
-        {joinParts(formatPeriod(row?.period ?? period), row && describeRank(row, ranking))}
+        {joinParts(formatPeriod(row?.period ?? period), row?.statusLabel)}
       </Text>
-      {row?.statusLabel && (
+      {rankText && (
         <Text variant="small" color="textMuted">
-          {row.statusLabel}
+          {rankText}
         </Text>
       )}
     </>

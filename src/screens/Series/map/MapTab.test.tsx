@@ -21,7 +21,9 @@ it("shows the value of the country whose ranking row is tapped", async () => {
 
   await pressControl("button", "Germany, 3.2%, 1st of 2");
 
-  expect(screen.getByRole("status", { name: "Germany" })).toHaveTextContent(/3\.2%Dec 2026 · 1st of 2$/);
+  expect(screen.getByRole("status", { name: "Germany" })).toHaveTextContent(
+    ["Germany", "3.2%", "Dec 2026", "1st of 2"].join(""),
+  );
 });
 
 it("names the countries that have no value", async () => {

@@ -50,47 +50,62 @@ export function ObservationTable({
     if (pageCount > scrolledPageCount) scheduleOnRN(setScrolledPageCount, pageCount);
   });
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+  const shadowStyle = useAnimatedStyle(() => ({
+    opacity: scrollOffset.get() + viewportWidth < totalWidth - 1 ? 1 : 0,
+  }));
   const periodCellStyle = [styles.periodCell, { width: periodWidth }, pinnedStyle];
 
   return (
-    <Animated.ScrollView
-      horizontal
-      bounces={false}
-      onScroll={handleScroll}
-      style={StyleSheet.absoluteFill}
-      contentContainerStyle={{ width: totalWidth }}
-    >
-      <View style={styles.table}>
-        <View style={[styles.row, styles.header]}>
-          <Animated.View style={[periodCellStyle, styles.header]}>
-            <SortButton isNewestFirst={isNewestFirst} onPress={onSortToggle} />
-          </Animated.View>
-          <HeaderCells valueColumns={valueColumns} statusWidth={statusWidth} />
+    <>
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        onScroll={handleScroll}
+        style={StyleSheet.absoluteFill}
+        contentContainerStyle={{ width: totalWidth }}
+      >
+        <View style={styles.table}>
+          <View style={[styles.row, styles.header]}>
+            <Animated.View style={[periodCellStyle, styles.header]}>
+              <SortButton isNewestFirst={isNewestFirst} onPress={onSortToggle} />
+            </Animated.View>
+            <HeaderCells valueColumns={valueColumns} statusWidth={statusWidth} />
+          </View>
+          <FlashList
+            // A new order starts at its first row.
+            key={String(isNewestFirst)}
+            data={rows}
+            keyExtractor={(row) => row.period}
+            bounces={false}
+            nestedScrollEnabled
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item: row }) => (
+              <View style={styles.row}>
+                <Animated.View style={periodCellStyle}>
+                  <Text>{formatPeriod(row.period)}</Text>
+                </Animated.View>
+                <ValueCells valueColumns={mountedColumns} statusWidth={statusWidth} row={row} />
+              </View>
+            )}
+          />
         </View>
-        <FlashList
-          // A new order starts at its first row.
-          key={String(isNewestFirst)}
-          data={rows}
-          keyExtractor={(row) => row.period}
-          bounces={false}
-          nestedScrollEnabled
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item: row }) => (
-            <View style={styles.row}>
-              <Animated.View style={periodCellStyle}>
-                <Text>{formatPeriod(row.period)}</Text>
-              </Animated.View>
-              <ValueCells valueColumns={mountedColumns} statusWidth={statusWidth} row={row} />
-            </View>
-          )}
-        />
-      </View>
-    </Animated.ScrollView>
+      </Animated.ScrollView>
+      <Animated.View style={[styles.overflowShadow, shadowStyle]} />
+    </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   table: { flex: 1 },
+  // Shows that more columns follow, also when the last visible one ends at the edge.
+  overflowShadow: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: "100%",
+    width: 16,
+    boxShadow: `0 0 12px 3px ${colors.overflowShadow}`,
+  },
   row: { flexDirection: "row", minHeight: MIN_TOUCH_SIZE, borderBottomWidth: 1, borderBottomColor: colors.border },
   header: { backgroundColor: colors.surfaceMuted },
   periodCell: { zIndex: 1, justifyContent: "center", paddingLeft: SPACING.card, backgroundColor: colors.surface },
