@@ -8,7 +8,12 @@ import httpx
 from fastapi import Depends, Request
 
 from eurogauge.config import Settings
-from eurogauge.database import SessionFactory, create_database_engine, create_session_factory
+from eurogauge.database import (
+    SessionFactory,
+    create_database_engine,
+    create_search_engine,
+    create_session_factory,
+)
 from eurogauge.ecb.client import EcbClient
 from eurogauge.ecb.pacer import BackgroundPacer
 from eurogauge.search.polled_loads import PolledLoads
@@ -27,6 +32,7 @@ class AppContext:
     settings: Settings
     source_name: str
     create_session: SessionFactory
+    create_search_session: SessionFactory
     ecb: EcbClient
     pacer: BackgroundPacer
     tasks: SharedTasks
@@ -43,6 +49,8 @@ async def open_context(
     async with AsyncExitStack() as stack:
         engine = create_database_engine(settings.database_url)
         stack.push_async_callback(engine.dispose)
+        search_engine = create_search_engine(settings.database_url)
+        stack.push_async_callback(search_engine.dispose)
         # EcbClient applies its own timeout.
         http_client = httpx.AsyncClient(
             base_url=str(settings.ecb_api_url), transport=ecb_transport, timeout=None
@@ -54,6 +62,7 @@ async def open_context(
             settings=settings,
             source_name=source_name,
             create_session=create_session_factory(engine),
+            create_search_session=create_session_factory(search_engine),
             ecb=EcbClient(http_client, settings),
             pacer=BackgroundPacer(settings.ecb_background_interval_seconds),
             tasks=tasks,

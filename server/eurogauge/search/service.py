@@ -20,7 +20,7 @@ from eurogauge.search.criteria import SearchFilters, SearchQuery, parse_query
 from eurogauge.search.facets import select_dataset_facet, select_dimension_facets
 from eurogauge.search.index import select_published_listing_names
 from eurogauge.search.listings import list_published_listings
-from eurogauge.search.matching import build_condition, configure_planner, select_matches, select_suggestions
+from eurogauge.search.matching import build_condition, select_matches, select_suggestions
 from eurogauge.search.models import IndexedSeries
 from eurogauge.search.schemas import SearchResponse, SearchStatus
 from eurogauge.search.scope import DatasetScope, build_scope_pattern
@@ -106,7 +106,7 @@ async def search_series(context: AppContext, text: str, filters: SearchFilters) 
         scope = await resolve_scope(context, catalog, query, filters)
     coverage = await load_coverage(context, scope) if scope else None
 
-    async with context.create_session() as session:
+    async with context.create_search_session() as session:
         # Read before the matches, so that a load that ends in between cannot make them look complete.
         status = (
             coverage.status
@@ -114,7 +114,6 @@ async def search_series(context: AppContext, text: str, filters: SearchFilters) 
             else await select_index_status(session, catalog, filters.published_only)
         )
         query = await complete_terms(session, query)
-        await configure_planner(session)
         select_rows = select_suggestions if status == "limit_exceeded" else select_matches
         matches = await select_rows(session, query, filters)
         if coverage:

@@ -38,7 +38,7 @@ class Term:
         return any(set(phrase.split()).issubset(words) for phrase in (self.word, *self.alternatives))
 
     def build_tsquery(self, weights: str = "", *, allow_prefix: bool = True) -> str:
-        """Return `to_tsquery` input, restricted to `weights` such as "AB" if any are given."""
+        """Return tsquery text, restricted to `weights` such as "AB" if any are given."""
         completions = self.completions if allow_prefix and self.is_prefix else ()
         label = f":{weights}" if weights else ""
         operands = [
