@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from itertools import takewhile
 from typing import Any
 
-from sqlalchemy import ColumnElement, bindparam, cast, false, true, union_all
-from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+from sqlalchemy import ColumnElement, cast, false, text, true, union_all
+from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,27 +21,21 @@ MAX_SERIES_COUNT = 200
 MAX_SUGGESTION_COUNT = 5
 
 
-def match_words(tsquery: ColumnElement[Any]) -> Condition:
-    return col(IndexedSeries.words).bool_op("@@")(tsquery)
-
-
-def count_matching_tsqueries(parameter: str) -> ColumnElement[int]:
-    tsquery = func.unnest(cast(bindparam(parameter), ARRAY(TSQUERY))).column_valued()
-    return select(func.count()).where(match_words(tsquery)).scalar_subquery()
-
-
-RANKING = (
-    col(IndexedSeries.tier) == Tier.SUPERSEDED.value,
-    # Before the tier, or "house" would rank the featured "household" series above those about houses.
-    count_matching_tsqueries("whole_word_tsqueries").desc(),
-    col(IndexedSeries.tier),
-    count_matching_tsqueries("title_tsqueries").desc(),
-    col(IndexedSeries.featured_index),
-    col(IndexedSeries.published).desc(),
-    is_any_of(col(IndexedSeries.area_code), EURO_AREA_CODES).desc(),
-    col(IndexedSeries.key),
-)
-SELECT_RANKED_ROWS = select(IndexedSeries).order_by(*RANKING)
+# Whole words come before the tier, or "house" would rank the featured "household" series above those about
+# houses. SQL text, because SQLAlchemy would traverse an expression of this size on every search.
+RANKING = text(f"""
+    tier = {Tier.SUPERSEDED},
+    (SELECT count(*) FROM unnest(CAST(:whole_word_tsqueries AS tsquery[])) term WHERE words @@ term) DESC,
+    tier,
+    (SELECT count(*) FROM unnest(CAST(:title_tsqueries AS tsquery[])) term WHERE words @@ term) DESC,
+    featured_index,
+    published DESC,
+    area_code = ANY(:euro_area_codes) DESC,
+    key
+""").bindparams(euro_area_codes=list(EURO_AREA_CODES))
+SELECT_RANKED_ROWS = select(IndexedSeries).order_by(RANKING)
+SELECT_PUBLISHED_KEYS = select(IndexedSeries.key).where(IndexedSeries.published)
+SELECT_UNPUBLISHED_KEYS = select(IndexedSeries.key).where(~col(IndexedSeries.published))
 
 
 @dataclass(frozen=True)
@@ -77,6 +71,7 @@ def match_query(query: SearchQuery) -> Condition:
         return match_key_prefix(query.key_prefix)
     if not query.terms:
         return false()
+    match_words = col(IndexedSeries.words).bool_op("@@")
     # With one condition per term, each lets the index skip the entries of the others.
     return and_(*(match_words(cast(term.build_tsquery(), TSQUERY)) for term in query.terms))
 
@@ -124,11 +119,8 @@ async def select_suggestions(
 async def select_first_keys(session: AsyncSession, condition: Condition, max_count: int) -> list[str]:
     # Published series have a much smaller index. A broad query reaches the limit there, and never scans
     # the whole one.
-    statement = union_all(
-        select(IndexedSeries.key).where(condition, IndexedSeries.published),
-        select(IndexedSeries.key).where(condition, ~col(IndexedSeries.published)),
-    )
-    return list(await (await session.connection()).scalars(statement.limit(max_count)))
+    keys = union_all(SELECT_PUBLISHED_KEYS.where(condition), SELECT_UNPUBLISHED_KEYS.where(condition))
+    return list((await (await session.connection()).scalars(keys.limit(max_count))).all())
 
 
 async def select_matches(session: AsyncSession, query: SearchQuery | None, filters: SearchFilters) -> Matches:
