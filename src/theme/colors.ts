@@ -25,7 +25,7 @@ export const LIGHT_COLORS = {
   noticeAction: "#FF9D42",
   series: ["#F07400", "#1B6FD6", "#0B8F78", "#8E4EC6", "#D1345B", "#6B7A16"],
   /** Series that are not picked in the legend of a large comparison. */
-  seriesMuted: "#CDD0D5",
+  seriesMuted: "#B3B8BF",
   /** From the lowest class to the highest. */
   mapClasses: ["#FFE3C2", "#FFB978", "#F98A24", "#CC5A00", "#853500"],
   mapNoData: "#B4B8BE",
@@ -60,7 +60,7 @@ export const DARK_COLORS: Colors = {
   noticeText: "#F4F5F6",
   noticeAction: "#FF9D42",
   series: ["#FF8F27", "#7DB4FF", "#3ED0B0", "#D69CFF", "#FF8FA8", "#C5D65A"],
-  seriesMuted: "#434A53",
+  seriesMuted: "#59616B",
   mapClasses: ["#5C3512", "#94490A", "#D16A0A", "#FF9D42", "#FFD9B0"],
   mapNoData: "#5C636C",
   mapOtherLand: "#232A32",

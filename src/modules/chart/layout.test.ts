@@ -57,10 +57,7 @@ describe("units", () => {
       ["DE", "HU", "FR"].map((code) => buildCountrySeries(code, { 2024: 1 }, amount)),
     );
 
-    expect(panels[0].axes.map(({ unit }) => unit)).toEqual([
-      "Euro countries · Domestic currency",
-      "Hungary · Domestic currency",
-    ]);
+    expect(panels[0].axes.map(({ unit }) => unit)).toEqual(["EUR · Domestic currency", "Hungary · Domestic currency"]);
   });
 
   it("gives no axis to a unit that has no value in the range", () => {
@@ -76,4 +73,24 @@ it("draws 2023 in the middle of its year, inside the plot and apart from January
   const [yearX, januaryX] = layout.panels[0].marks.map(({ shape }) => shape.segments[0].points[0].x);
 
   expect([januaryX, yearX]).toEqual(layout.xScale.range());
+});
+
+describe("two percentage units", () => {
+  function getDomains(maxRate) {
+    const rate = buildSeries({ "2024-01": 0, "2024-02": maxRate }, { unit: "% per year", isPercentage: true });
+    const { axes } = buildChartLayout([rate, buildCountrySeries("U2", { "2024-01": 1, "2024-02": 6 })]).panels[0];
+    return axes.map(({ scale }) => scale.domain());
+  }
+
+  it("have one scale if their values are of similar size", () => {
+    const [leftDomain, rightDomain] = getDomains(3);
+
+    expect(leftDomain).toEqual(rightDomain);
+  });
+
+  it("keep their own scales if one would flatten the other", () => {
+    const [leftDomain, rightDomain] = getDomains(100);
+
+    expect(leftDomain).not.toEqual(rightDomain);
+  });
 });

@@ -8,7 +8,7 @@ import { PERIOD_DAY_COUNTS, type EpochDay } from "./days";
 import type { ChartModel, SeriesTrace } from "./model";
 import { buildBarsShape, buildLineShape, type BarsShape, type LineShape, type Scales } from "./shapes";
 import { buildTimeTicks, type TimeTick } from "./timeTicks";
-import { buildValueTicks, type AmountExtent, type ValueTick } from "./valueTicks";
+import { buildValueTicks, unifySimilarExtents, type AmountExtent, type ValueTick } from "./valueTicks";
 
 const AXES_IN_FIRST_PANEL = 2;
 const FURTHER_PANEL_HEIGHT_RATIO = 0.65;
@@ -106,7 +106,9 @@ function buildPanelFrame(
   const plotTop = Math.round(fontSize * (hasAxisTitles ? 2.9 : 0.8));
   const plotBottom = Math.round(height - fontSize * 2.5);
   const intervalCount = Math.floor((plotBottom - plotTop) / (fontSize * MIN_TICK_SPACING_EM));
-  const extents = unitGroups.map(([, traces]) => getAmountExtent(traces, isBarChart));
+  const unitExtents = unitGroups.map(([, traces]) => getAmountExtent(traces, isBarChart));
+  const arePercentages = unitGroups.every(([, traces]) => traces.every(({ series }) => series.isPercentage));
+  const extents = arePercentages ? unifySimilarExtents(unitExtents) : unitExtents;
   const ticksByAxis = buildValueTicks(extents, Math.min(intervalCount, MAX_TICK_INTERVAL_COUNT), decimalSeparator);
   const axes = unitGroups.map(([unit, traces], index): ValueAxis => {
     const ticks = ticksByAxis[index]!;

@@ -80,7 +80,7 @@ it("draws the picked series of a large comparison above the grey ones", () => {
 
   const strokes = [...renderFirstPanel(...seriesList).matchAll(/<path[^>]* stroke="(#\w+)"/g)].map((match) => match[1]);
 
-  expect(strokes).toEqual([...Array(5).fill("#CDD0D5"), "#1B6FD6", "#F07400"]);
+  expect(strokes).toEqual([...Array(5).fill(LIGHT_COLORS.seriesMuted), "#1B6FD6", "#F07400"]);
 });
 
 it("keeps markup in a unit as text", () => {

@@ -3,6 +3,7 @@ import { findAbbreviation } from "../format/figure";
 import { formatNumber, type DecimalSeparator } from "../format/number";
 
 const STEP_MANTISSAS = [1, 2, 2.5, 5];
+const MIN_SHARED_SPAN_RATIO = 1 / 3;
 
 /** The amounts that one axis must cover, in base units. */
 export interface AmountExtent {
@@ -63,6 +64,17 @@ function labelTicks(
     amount,
     label: amount === 0 ? "0" : formatNumber(amount / 10 ** labelExponent, decimals, separator) + suffix,
   }));
+}
+
+/** Gives all axes one extent, so that heights compare across them, unless that would flatten the lines of one. */
+export function unifySimilarExtents(extents: AmountExtent[]): AmountExtent[] {
+  const union: AmountExtent = {
+    min: Math.min(...extents.map(({ min }) => min)),
+    max: Math.max(...extents.map(({ max }) => max)),
+    resolution: Math.max(...extents.map(({ resolution }) => resolution)),
+  };
+  const areSimilar = extents.every(({ min, max }) => max - min >= (union.max - union.min) * MIN_SHARED_SPAN_RATIO);
+  return areSimilar ? extents.map(() => union) : extents;
 }
 
 /** Returns ascending round ticks for each axis of one plot. The first and last tick enclose the axis' extent. */

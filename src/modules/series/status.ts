@@ -1,5 +1,5 @@
 import type { Observation } from "../api/types";
-import { isProjection } from "./observations";
+import { hasValue, isProjection } from "./observations";
 import type { IsoDate } from "./period";
 
 export const NORMAL_LABEL = "Normal";
@@ -36,9 +36,11 @@ export function getNotableStatusLabel(observation: Observation): string | null {
   return label === NORMAL_LABEL ? null : label;
 }
 
-/** Like `getNotableStatusLabel`, but also marks a future period to which the ECB gives the status Normal. */
+/** Like `getNotableStatusLabel`, but marks a future period that the ECB calls Normal or Estimated. */
 export function getTableStatusLabel(observation: Observation, projectionCutoff: IsoDate): string | null {
-  return getNotableStatusLabel(observation) ?? (isProjection(observation, projectionCutoff) ? "Projection" : null);
+  const isUnmarkedProjection =
+    hasValue(observation) && observation.status !== "F" && isProjection(observation, projectionCutoff);
+  return isUnmarkedProjection ? "Projection" : getNotableStatusLabel(observation);
 }
 
 /** Returns "revised from 2.1", or null if the value was not revised or the revision is too small to show. */

@@ -15,7 +15,7 @@ function reportsInEuros(areaCode: string): boolean {
 
 function getCurrencyAreaName({ area, key }: SeriesRef): string {
   if (!area) return key;
-  return reportsInEuros(area.code) ? "Euro countries" : area.name;
+  return reportsInEuros(area.code) ? "EUR" : area.name;
 }
 
 /** Series share an axis if this label is equal. Domestic currency is a different unit in each currency area. */

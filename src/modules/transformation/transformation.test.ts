@@ -142,3 +142,7 @@ it.each([
 ])("does not offer %s for %s", (transformation, _, seriesList) => {
   expect(isApplicable(transformation, seriesList)).toBe(false);
 });
+
+it.each(["yearOnYear", "index"])("says that an exchange rate is per euro when %s drops its unit", (transformation) => {
+  expect(transformSeries(transformation, [buildSeries({ 2025: 1.1 })]).seriesList[0].label).toBe("US dollar per euro");
+});

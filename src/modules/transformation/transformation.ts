@@ -25,6 +25,7 @@ interface TitledSeriesList {
 }
 
 const RATIO_DECIMALS = 2;
+const PER_EURO_SUFFIX = " per euro";
 
 function isPair<Item>(items: Item[]): items is [Item, Item] {
   return items.length === 2;
@@ -65,6 +66,19 @@ function getSubtractionFormat(series: Series, noun: "Change" | "Difference"): Pa
 
 function getRatioFormat(unit: string): Partial<Series> {
   return { unit, baseUnit: unit, unitMultiplier: 0, currency: null, decimals: RATIO_DECIMALS };
+}
+
+/** A ratio drops the unit, and "US dollar, −10%" would then read as a fall of the dollar instead of the euro. */
+function addQuotationBase(name: string, seriesList: Series[]): string {
+  const arePerEuro = seriesList.every(({ unit }) => unit.endsWith(PER_EURO_SUFFIX));
+  return arePerEuro && !name.includes("Euro") ? name + PER_EURO_SUFFIX : name;
+}
+
+function nameQuotationBases({ title, seriesList }: TitledSeriesList): TitledSeriesList {
+  return {
+    title: addQuotationBase(title, seriesList),
+    seriesList: seriesList.map((series) => ({ ...series, label: addQuotationBase(series.label, [series]) })),
+  };
 }
 
 function transformEach(
@@ -144,13 +158,13 @@ export function applyTransformation(
         observations: computePeriodChanges(series),
       }));
     case "yearOnYear":
-      return transformEach(source, "change on a year earlier", (series) => ({
+      return transformEach(nameQuotationBases(source), "change on a year earlier", (series) => ({
         ...getRatioFormat("% year on year"),
         isPercentage: true,
         observations: computeYearOnYearChanges(series),
       }));
     case "index":
-      return transformToIndex(source, interval);
+      return transformToIndex(nameQuotationBases(source), interval);
     case "difference":
       if (!isPair(seriesList)) throw new Error(`a difference needs 2 series; sourceSeries has ${seriesList.length}`);
       return transformToDifference(seriesList);

@@ -149,7 +149,7 @@ describe("the file of a saved selection", () => {
 
     await pressControl("button", "Export CSV");
 
-    await waitForSharedFiles("US dollar, rebased_20270108.csv");
+    await waitForSharedFiles("US dollar per euro, rebased_20270108.csv");
   });
 });
 
