@@ -8,12 +8,14 @@ interface StatusCalloutProps {
   result: SearchResult;
   /** The start of a sentence that says how to get fewer matches here. */
   narrowingAdvice?: string;
+  partialMessage?: string;
 }
 
 /** Explains why a list does not hold every match. */
 export function StatusCallout({
   result: { query, response },
   narrowingAdvice = "Narrow the filters",
+  partialMessage = "Not every series was searched.",
 }: StatusCalloutProps): ReactElement | null {
   switch (response.status) {
     case "limit_exceeded":
@@ -37,7 +39,7 @@ export function StatusCallout({
         />
       );
     case "partial":
-      return <Callout icon="layers-outline" title="More series may match" message="Not every series was searched." />;
+      return <Callout icon="layers-outline" title="More series may match" message={partialMessage} />;
     case "complete":
       return null;
   }

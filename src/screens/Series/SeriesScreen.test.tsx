@@ -49,6 +49,14 @@ describe("the headline", () => {
     expect(screen.getByText("No new figures since Dec 2025")).toBeOnTheScreen();
   });
 
+  it("marks a comparison whose series have all ended", async () => {
+    app.api.setSeries([buildCountrySeries("DE", { "2025-03": 2 }), buildCountrySeries("FR", { "2025-06": 2 })]);
+
+    await openSelection("key=HICP.M.DE+FR.N.000000.4D0.ANR");
+
+    expect(screen.getByText("No new figures since Jun 2025")).toBeOnTheScreen();
+  });
+
   it("follows the chosen transformation", async () => {
     await openSelection(`key=${USD_KEY}`);
 

@@ -65,7 +65,7 @@ export function BasketRow({ item, figure, showsFlag, onOpen }: BasketRowProps): 
       {series && (
         <>
           <Sparkline series={series} style={layoutClass === "narrow" ? styles.narrowSparkline : styles.sparkline} />
-          <View style={styles.figures}>
+          <View style={[styles.figures, layoutClass === "regular" && !showsFlag && styles.wideFigures]}>
             <Figure value={series.latest.value} format={series} variant="bodyStrong" />
             <ChangeBadge format={series} latest={series.latest.value} previous={series.previous?.value} />
           </View>
@@ -102,4 +102,5 @@ const styles = StyleSheet.create({
   sparkline: { width: SPARKLINE_WIDTH, height: 28 },
   narrowSparkline: { width: 36, height: 24 },
   figures: { minWidth: 84, alignItems: "flex-end", gap: 3 },
+  wideFigures: { minWidth: 92 },
 });

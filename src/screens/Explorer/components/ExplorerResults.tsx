@@ -69,7 +69,9 @@ export function ExplorerResults({ criteria, datasets, ...listProps }: ExplorerRe
   const isPartial = response.status === "partial";
   // In All, datasets that match by name are a full answer. In Published, the way on to All is offered too.
   const showsNoMatch = hasNoMatch(response) && (matches.length === 0 || scheme === "published");
-  const statusCallout = <StatusCallout result={listProps.result} />;
+  const statusCallout = (
+    <StatusCallout result={listProps.result} partialMessage="Open a dataset to search all of it." />
+  );
 
   return (
     <ResultList

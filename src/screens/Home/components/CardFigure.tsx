@@ -61,7 +61,7 @@ export function CardFigure({
   const statusLabel = getNotableStatusLabel(latest);
   const lastMove = series.isPolicyRate ? describeLastMove(series, series.sparkline, decimalSeparator) : null;
   return (
-    <View>
+    <View style={styles.content}>
       <Caption>{caption}</Caption>
       <View style={styles.figureRow}>
         <Figure value={latest.value} format={series} variant={figureVariant} />
@@ -71,24 +71,28 @@ export function CardFigure({
         <View style={styles.period}>
           <Caption>{joinParts(formatPeriod(latest.period), isFullWidth && statusLabel)}</Caption>
           {!isFullWidth && statusLabel !== null && <Caption>{statusLabel}</Caption>}
-          {lastMove !== null && <Caption>{lastMove}</Caption>}
         </View>
         <ChangeBadge format={series} latest={latest.value} previous={previous?.value} />
       </View>
+      {lastMove !== null && <Caption>{lastMove}</Caption>}
       <DiscontinuedNote series={series} latestPeriod={latest.period} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   placeholder: { minHeight: 72, gap: 6 },
   heroPlaceholder: { minHeight: 100 },
   figureRow: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between", gap: 10 },
   sparkline: { flex: 1, maxWidth: "50%", height: 26, marginTop: 4 },
   heroSparkline: { flex: 1, maxWidth: "55%", height: 48 },
+  // Fills the card, so that the badges of neighbouring cards are level.
   changeRow: {
+    flexGrow: 1,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "stretch",
     alignItems: "center",
     justifyContent: "space-between",
     rowGap: 4,

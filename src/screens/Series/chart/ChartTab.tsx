@@ -34,6 +34,8 @@ export function ChartTab({ viewState, readout, onReadoutChange, onOpenFullScreen
   const legendColumnCount = useLayoutClass() === "regular" ? 3 : 2;
   const legend = useLegend(data, pickedKeys, readout);
   const onlyEntry = legend.entries.length === 1 ? legend.entries[0] : undefined;
+  // A read-out needs its values in view, and on a short screen the legend card is out of view.
+  const showsCompactLegend = canPickSeries(data) || (!onlyEntry && height === MIN_CHART_HEIGHT);
 
   return (
     <>
@@ -64,7 +66,7 @@ export function ChartTab({ viewState, readout, onReadoutChange, onOpenFullScreen
             hasReadout={readout !== null}
             onReadoutChange={onReadoutChange}
           />
-          {canPickSeries(data) && <CompactLegend legend={legend} columnCount={legendColumnCount} />}
+          {showsCompactLegend && <CompactLegend legend={legend} columnCount={legendColumnCount} />}
         </View>
         <View style={styles.rangePicker}>
           <RangePicker viewState={viewState} />

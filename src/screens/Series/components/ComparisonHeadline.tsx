@@ -1,5 +1,7 @@
+import { greatest } from "d3-array";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
 import { Text } from "../../../components/Text";
 import { buildLatestReadout } from "../../../modules/chart/legend";
 import type { Readout } from "../../../modules/chart/readout";
@@ -7,6 +9,8 @@ import { findSharedValue } from "../../../modules/collections";
 import { formatPeriod } from "../../../modules/format/date";
 import { joinParts } from "../../../modules/format/text";
 import type { SelectionData } from "../../../modules/selection/selectionData";
+import { hasValue, isDiscontinued } from "../../../modules/series/observations";
+import { parsePeriod } from "../../../modules/series/period";
 
 interface ComparisonHeadlineProps {
   data: SelectionData;
@@ -17,6 +21,12 @@ interface ComparisonHeadlineProps {
 export function ComparisonHeadline({ data, readout }: ComparisonHeadlineProps): ReactElement {
   const { seriesList } = data;
   const period = (readout ?? buildLatestReadout(data))?.period;
+  const seriesEnds = seriesList.flatMap((series) => {
+    const latestPeriod = series.history.findLast(hasValue)?.period;
+    return latestPeriod ? { series, latestPeriod } : [];
+  });
+  const haveAllEnded = seriesEnds.every(({ series, latestPeriod }) => isDiscontinued(series, latestPeriod));
+  const lastEnd = greatest(seriesEnds, ({ latestPeriod }) => parsePeriod(latestPeriod).end);
   return (
     <View>
       <Text variant="figureLarge">{period ? formatPeriod(period) : "–"}</Text>
@@ -27,6 +37,7 @@ export function ComparisonHeadline({ data, readout }: ComparisonHeadlineProps): 
           `${seriesList.length} series`,
         )}
       </Text>
+      {haveAllEnded && lastEnd && <DiscontinuedNote {...lastEnd} />}
     </View>
   );
 }

@@ -49,7 +49,7 @@ export function SelectionContent({
         <SeriesHeadline
           series={onlySeries}
           readout={readout}
-          showsPercent={data.transformation === "level"}
+          transformation={data.transformation}
           action={openByCountry && <Chip icon="earth-outline" label="By country" onPress={openByCountry} />}
         />
       )}

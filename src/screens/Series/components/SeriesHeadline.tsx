@@ -4,27 +4,30 @@ import { ChangeBadge } from "../../../components/ChangeBadge";
 import { DiscontinuedNote } from "../../../components/DiscontinuedNote";
 import { Figure } from "../../../components/Figure";
 import { Text } from "../../../components/Text";
+import { useMeasuredSize } from "../../../components/useMeasuredSize";
 import type { Readout } from "../../../modules/chart/readout";
 import { describePeriod } from "../../../modules/format/date";
 import { formatFigure } from "../../../modules/format/figure";
 import { joinParts, preventLineBreaks } from "../../../modules/format/text";
+import type { Transformation } from "../../../modules/selection/selection";
 import type { DisplayedSeries } from "../../../modules/selection/selectionData";
 import { describeContext } from "../../../modules/series/context";
 import { findLatestPair } from "../../../modules/series/observations";
 import { describeRevision, getNotableStatusLabel } from "../../../modules/series/status";
 import { useSettings, useToday } from "../../../store/hooks";
 import { SPACING } from "../../../theme/metrics";
+import { useContentWidth } from "../../../theme/useContentWidth";
 import { useLayoutClass } from "../../../theme/useLayoutClass";
 
 interface SeriesHeadlineProps {
   series: DisplayedSeries;
   readout: Readout | null;
-  showsPercent: boolean;
+  transformation: Transformation;
   action: ReactNode;
 }
 
 /** The latest figure of one series, or the one under the user's finger. */
-export function SeriesHeadline({ series, readout, showsPercent, action }: SeriesHeadlineProps): ReactElement {
+export function SeriesHeadline({ series, readout, transformation, action }: SeriesHeadlineProps): ReactElement {
   const today = useToday();
   const { decimalSeparator } = useSettings();
   const isStacked = useLayoutClass() === "stacked";
@@ -35,6 +38,10 @@ export function SeriesHeadline({ series, readout, showsPercent, action }: Series
   );
   // A read-out keeps this height, so that the chart does not move under the finger.
   const [idleHeight, setIdleHeight] = useState<number>();
+  const [figuresSize, handleFiguresLayout] = useMeasuredSize();
+  const [actionSize, handleActionLayout] = useMeasuredSize();
+  const fitsBesideFigures = figuresSize.width + SPACING.gap + actionSize.width < useContentWidth();
+  const actionView = action && <View onLayout={handleActionLayout}>{action}</View>;
   const observation = readout ? readout.observations[0] : pair?.latest;
   const revision =
     observation && describeRevision(observation, (value) => formatFigure(value, series, decimalSeparator));
@@ -44,18 +51,22 @@ export function SeriesHeadline({ series, readout, showsPercent, action }: Series
       style={readout && { height: idleHeight }}
       onLayout={({ nativeEvent }) => setIdleHeight(nativeEvent.layout.height)}
     >
-      <View style={styles.figures}>
-        <Figure value={observation?.value ?? null} format={series} variant="figureLarge" />
-        {!readout && pair && (
-          <ChangeBadge
-            format={series}
-            latest={pair.latest.value}
-            previous={pair.previous?.value}
-            showsPercent={showsPercent}
-          />
-        )}
+      <View style={styles.row}>
+        <View style={styles.figures} onLayout={readout ? undefined : handleFiguresLayout}>
+          <Figure value={observation?.value ?? null} format={series} variant="figureLarge" />
+          {/* The change of a change would read as the series' own. */}
+          {!readout && pair && transformation !== "change" && (
+            <ChangeBadge
+              format={series}
+              latest={pair.latest.value}
+              previous={pair.previous?.value}
+              showsPercent={transformation === "level"}
+            />
+          )}
+        </View>
+        {fitsBesideFigures && actionView}
       </View>
-      <View style={isStacked ? styles.stackedDetails : styles.details}>
+      <View style={isStacked ? styles.stackedDetails : styles.row}>
         <View style={styles.captions}>
           <Text variant="caption" color="textMuted">
             {joinParts(
@@ -74,15 +85,15 @@ export function SeriesHeadline({ series, readout, showsPercent, action }: Series
           {!readout && context !== null && <Text variant="captionStrong">{context}</Text>}
           {!readout && pair && <DiscontinuedNote series={series} latestPeriod={pair.latest.period} />}
         </View>
-        {action}
+        {!fitsBesideFigures && actionView}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.gap },
-  details: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between", gap: SPACING.gap },
+  figures: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.gap },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACING.gap },
   stackedDetails: { alignItems: "flex-start" },
   captions: { flexShrink: 1 },
 });

@@ -29,7 +29,9 @@ it("shows the value of the country whose ranking row is tapped", async () => {
 it("names the countries that have no value", async () => {
   await openMap();
 
-  expect(await screen.findByText(/^No data: Belgium, Bulgaria, .*, France, Greece, .*, Sweden$/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^No data in this selection: Belgium, Bulgaria, .*, France, Greece, .*, Sweden$/),
+  ).toBeOnTheScreen();
 });
 
 it("moves the caption and the ranking to the slider's period", async () => {

@@ -61,7 +61,7 @@ export const Ranking = memo(function Ranking({
       </RowGroup>
       {missingCountries.length > 0 && (
         <Text variant="caption" color="textMuted">
-          {NO_VALUE_LABEL}: {missingCountries.map(({ name }) => name).join(", ")}
+          {NO_VALUE_LABEL} in this selection: {missingCountries.map(({ name }) => name).join(", ")}
         </Text>
       )}
     </>

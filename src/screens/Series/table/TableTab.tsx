@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/Card";
+import { sortForLegend } from "../../../modules/chart/legend";
 import { buildTableRows } from "../../../modules/selection/tableRows";
 import { EmptyRangeState } from "../range/EmptyRangeState";
 import { RangePicker } from "../range/RangePicker";
@@ -8,7 +9,7 @@ import type { SeriesViewProps } from "../types";
 import { ObservationTable } from "./ObservationTable";
 
 export function TableTab({ viewState }: SeriesViewProps): ReactElement {
-  const { seriesList } = viewState.data;
+  const seriesList = useMemo(() => sortForLegend(viewState.data.seriesList), [viewState.data]);
   const [isNewestFirst, setIsNewestFirst] = useState(true);
   const rows = useMemo(() => {
     const oldestFirst = buildTableRows(seriesList);

@@ -18,6 +18,8 @@ interface ValueCellProps {
   periodLabel: string;
   observation: Observation | null;
   statusLabel: string | null;
+  /** Keeps the value level with those that have a status below them. */
+  isTopAligned: boolean;
 }
 
 /** Memoised, so that mounting further columns does not re-render the earlier ones. */
@@ -26,13 +28,18 @@ const ValueCell = memo(function ValueCell({
   periodLabel,
   observation,
   statusLabel,
+  isTopAligned,
 }: ValueCellProps): ReactElement {
   const { decimalSeparator } = useSettings();
   const formatValue = (value: number | null): string => formatNumber(value, series.decimals, decimalSeparator);
   const valueText = formatValue(observation?.value ?? null);
   const note = observation && joinParts(statusLabel, describeRevision(observation, formatValue));
   return (
-    <Cell width={width} aria-label={joinParts(valueText, note, series.label, periodLabel)}>
+    <Cell
+      width={width}
+      style={isTopAligned && styles.topAligned}
+      aria-label={joinParts(valueText, note, series.label, periodLabel)}
+    >
       <Text variant="bodyStrong">{valueText}</Text>
       {note ? (
         <Text variant="axis" color="accentText" style={styles.note}>
@@ -68,8 +75,10 @@ export function ValueCells({
 }: ValueCellsProps): ReactElement {
   const periodLabel = formatPeriod(period);
   const projectionCutoff = getProjectionCutoff(useToday());
-  const getStatusLabel = (observation?: Observation | null): string | null =>
-    observation ? getTableStatusLabel(observation, projectionCutoff) : null;
+  const statusLabels = observations.map(
+    (observation) => observation && getTableStatusLabel(observation, projectionCutoff),
+  );
+  const showsStatusInCells = statusWidth === null && statusLabels.some(Boolean);
   return (
     <>
       {valueColumns.map((column, index) => (
@@ -78,14 +87,16 @@ export function ValueCells({
           column={column}
           periodLabel={periodLabel}
           observation={observations[index] ?? null}
-          statusLabel={statusWidth === null ? getStatusLabel(observations[index]) : null}
+          statusLabel={showsStatusInCells ? (statusLabels[index] ?? null) : null}
+          isTopAligned={showsStatusInCells}
         />
       ))}
-      {statusWidth !== null && <StatusCell statusLabel={getStatusLabel(observations[0])} width={statusWidth} />}
+      {statusWidth !== null && <StatusCell statusLabel={statusLabels[0] ?? null} width={statusWidth} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  topAligned: { justifyContent: "flex-start" },
   note: { textAlign: "right" },
 });
