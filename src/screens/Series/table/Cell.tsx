@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACING } from "../../../theme/metrics";
 
-export function Cell({ width, style, ...props }: ViewProps & { width: number }): ReactElement {
-  return <View accessible style={[styles.cell, { width }, style]} {...props} />;
+export function Cell({ width, ...props }: ViewProps & { width: number }): ReactElement {
+  return <View accessible style={[styles.cell, { width }]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,8 +18,6 @@ interface ValueCellProps {
   periodLabel: string;
   observation: Observation | null;
   statusLabel: string | null;
-  /** Keeps the value level with those that have a status below them. */
-  isTopAligned: boolean;
 }
 
 /** Memoised, so that mounting further columns does not re-render the earlier ones. */
@@ -28,7 +26,6 @@ const ValueCell = memo(function ValueCell({
   periodLabel,
   observation,
   statusLabel,
-  isTopAligned,
 }: ValueCellProps): ReactElement {
   const { decimalSeparator } = useSettings();
   const formatValue = (value: number | null): string => formatNumber(value, series.decimals, decimalSeparator);
@@ -37,10 +34,12 @@ const ValueCell = memo(function ValueCell({
   return (
     <Cell
       width={width}
-      style={isTopAligned && styles.topAligned}
+
       aria-label={joinParts(valueText, note, series.label, periodLabel)}
     >
-      <Text variant="bodyStrong">{valueText}</Text>
+      <Text variant="bodyStrong" style={note ? styles.valueWithNote : null}>
+        {valueText}
+      </Text>
       {note ? (
         <Text variant="axis" color="accentText" style={styles.note}>
           {note}
@@ -78,7 +77,6 @@ export function ValueCells({
   const statusLabels = observations.map(
     (observation) => observation && getTableStatusLabel(observation, projectionCutoff),
   );
-  const showsStatusInCells = statusWidth === null && statusLabels.some(Boolean);
   return (
     <>
       {valueColumns.map((column, index) => (
@@ -87,8 +85,7 @@ export function ValueCells({
           column={column}
           periodLabel={periodLabel}
           observation={observations[index] ?? null}
-          statusLabel={showsStatusInCells ? (statusLabels[index] ?? null) : null}
-          isTopAligned={showsStatusInCells}
+          statusLabel={statusWidth === null ? (statusLabels[index] ?? null) : null}
         />
       ))}
       {statusWidth !== null && <StatusCell statusLabel={statusLabels[0] ?? null} width={statusWidth} />}
@@ -97,6 +94,7 @@ export function ValueCells({
 }
 
 const styles = StyleSheet.create({
-  topAligned: { justifyContent: "flex-start" },
+  // Balances the line of the note, so that the value stays level with the rest of its row.
+  valueWithNote: { marginTop: 14 },
   note: { textAlign: "right" },
 });
