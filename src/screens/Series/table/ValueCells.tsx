@@ -10,6 +10,7 @@ import type { TableRow } from "../../../modules/selection/tableRows";
 import { getProjectionCutoff } from "../../../modules/series/observations";
 import { describeRevision, getTableStatusLabel, NORMAL_LABEL } from "../../../modules/series/status";
 import { useSettings, useToday } from "../../../store/hooks";
+import { TEXT_STYLES } from "../../../theme/typography";
 import { Cell } from "./Cell";
 import type { TableColumns, ValueColumn } from "./tableLayout";
 
@@ -95,6 +96,6 @@ export function ValueCells({
 
 const styles = StyleSheet.create({
   // Balances the line of the note, so that the value stays level with the rest of its row.
-  valueWithNote: { marginTop: 14 },
+  valueWithNote: { marginTop: TEXT_STYLES.axis.lineHeight },
   note: { textAlign: "right" },
 });
