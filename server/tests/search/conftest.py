@@ -31,3 +31,9 @@ def indexed_database_url():
 async def indexed_server(start_server, indexed_database_url):
     """A server whose index holds the published series and all of LFSI. Tests must not change it."""
     return await start_server(ControlledEcb(), database_url=indexed_database_url)
+
+
+@pytest.fixture
+async def polled_server(start_server, ecb):
+    """A server that answers without waiting for a listing."""
+    return await start_server(ecb, listing_wait_seconds=0)
