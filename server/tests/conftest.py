@@ -14,6 +14,7 @@ from dev.database import create_temporary_database
 from eurogauge.config import Settings
 from eurogauge.context import AppContext
 from eurogauge.main import create_app
+from tests.explorer import ControlledEcb
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
@@ -71,6 +72,11 @@ async def start_server(database_url, monkeypatch):
             return Server(app, await stack.enter_async_context(client), app.state.context)
 
         yield start_app
+
+
+@pytest.fixture
+def ecb():
+    return ControlledEcb()
 
 
 @pytest.fixture

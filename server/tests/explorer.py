@@ -6,7 +6,6 @@ from urllib.parse import unquote
 
 import httpx
 import psycopg
-import pytest
 
 from dev.fake_ecb.app import create_fake_ecb
 
@@ -39,11 +38,6 @@ class ControlledEcb(httpx.ASGITransport):
                 return httpx.Response(status)
         request.url = request.url.copy_with(path=f"/service{self.substitute_paths.get(path, path)}")
         return await super().handle_async_request(request)
-
-
-@pytest.fixture
-def ecb():
-    return ControlledEcb()
 
 
 def backdate_fetches(server, tables=TABLES, **interval):

@@ -10,7 +10,7 @@ from eurogauge.search.indexing_job import refresh_index
 from eurogauge.search.listings import Listing
 from eurogauge.search.loader import load_listing
 from tests.conftest import TEST_SETTINGS
-from tests.explorer import ControlledEcb, ecb  # noqa: F401 (fixture)
+from tests.explorer import ControlledEcb
 
 
 async def build_index(database_url):

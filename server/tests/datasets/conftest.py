@@ -1,1 +1,0 @@
-from tests.explorer import ecb  # noqa: F401 (fixture)
